@@ -1,0 +1,27 @@
+import { defineEntryTable } from './entry-table';
+
+export const CHARGING_TABLES = `
+  CREATE TABLE tariffs (
+    id TEXT PRIMARY KEY,
+    locationLabel TEXT NOT NULL,
+    basePricePerKwh REAL NOT NULL,
+    rates TEXT NOT NULL,
+    sessionFee INTEGER,
+    feePerMinute REAL
+  ) STRICT;
+
+  ${defineEntryTable(
+    'charges',
+    `startPct REAL,
+    endPct REAL,
+    energyKwh REAL NOT NULL,
+    isEnergyEstimated INTEGER NOT NULL,
+    odometerKm REAL,
+    locationLabel TEXT,
+    isHome INTEGER,
+    durationMinutes REAL,
+    pricePerKwh REAL,
+    totalCost INTEGER,
+    costSource TEXT,
+    note TEXT`,
+  )}`;

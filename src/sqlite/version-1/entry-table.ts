@@ -1,0 +1,17 @@
+/**
+ * The primary key clusters rows by vehicle and date, so a page of a list or a sum by day
+ * is one sequential scan with no second lookup.
+ */
+export function defineEntryTable(name: string, columns: string): string {
+  return `
+    CREATE TABLE ${name} (
+      id TEXT NOT NULL UNIQUE,
+      vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,
+      at INTEGER NOT NULL,
+      localDate TEXT NOT NULL,
+      localTime TEXT,
+      sequence INTEGER NOT NULL,
+      ${columns},
+      PRIMARY KEY (vehicleId, localDate, at, sequence)
+    ) STRICT, WITHOUT ROWID;`;
+}
