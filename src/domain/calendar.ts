@@ -38,3 +38,8 @@ export function getTrailingRange(lastDate: LocalDate, dayCount: number): DateRan
 export function isInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.from && date <= range.to;
 }
+
+/** `YYYY-MM`. */
+export function getMonthKey(date: LocalDate): string {
+  return date.slice(0, 7);
+}

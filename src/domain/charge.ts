@@ -5,7 +5,7 @@ import { labelSchema, noteSchema, odometerKmSchema, percentSchema } from './fiel
 import type { Instant } from './moment';
 import { convertFromMoney, convertToMoney, moneySchema, pricePerKwhSchema, roundPrice, type Money } from './money';
 import { roundHalfUp } from './rounding';
-import { getUsableKwhAt, type Vehicle } from './vehicle';
+import { getUsableKwhAt, vehicleSchema, type Vehicle } from './vehicle';
 
 export const MAX_CHARGE_KWH = 2000;
 
@@ -15,14 +15,19 @@ export const chargeSchema = entrySchema
     endPct: percentSchema.nullable(),
     energyKwh: z.number().positive().max(MAX_CHARGE_KWH),
     isEnergyEstimated: z.boolean(),
+    /** The vehicle's charging loss when the charge was logged, so that a later setting does not change its energy. */
+    lossPct: vehicleSchema.shape.chargingLossPct,
     odometerKm: odometerKmSchema.nullable(),
     locationLabel: labelSchema.nullable(),
     isHome: z.boolean().nullable(),
+    /** Counted from `at`. */
     durationMinutes: z.number().positive().nullable(),
     pricePerKwh: pricePerKwhSchema.nullable(),
+    /** A tariff's session and time fees. They are part of `totalCost`. */
+    fees: moneySchema.nullable(),
     totalCost: moneySchema.nullable(),
-    /** How `totalCost` was obtained. Null when the cost is unknown. */
-    costSource: z.enum(['total', 'price', 'tariff']).nullable(),
+    /** True when `totalCost` was typed or imported, and not derived from the price. */
+    isTotalStated: z.boolean(),
     note: noteSchema,
   })
   .refine(({ startPct, endPct }) => startPct === null || endPct === null || endPct >= startPct, {
@@ -31,11 +36,15 @@ export const chargeSchema = entrySchema
   });
 export type Charge = z.infer<typeof chargeSchema>;
 
+type DerivedField = 'energyKwh' | 'isEnergyEstimated' | 'lossPct' | 'totalCost' | 'isTotalStated';
+
 /** What the owner or an imported file states about a charge, before anything is derived. */
-export type ChargeFacts = Omit<Charge, keyof Entry | 'energyKwh' | 'isEnergyEstimated' | 'totalCost' | 'costSource'> & {
+export interface ChargeFacts extends Omit<Charge, keyof Entry | DerivedField> {
   meteredKwh: number | null;
   statedTotal: Money | null;
-};
+  /** Defaults to the vehicle's current charging loss. */
+  lossPct?: number;
+}
 
 export const UNKNOWN_CHARGE_FACTS: ChargeFacts = {
   startPct: null,
@@ -46,32 +55,34 @@ export const UNKNOWN_CHARGE_FACTS: ChargeFacts = {
   isHome: null,
   durationMinutes: null,
   pricePerKwh: null,
+  fees: null,
   statedTotal: null,
   note: null,
 };
 
-/** Uses the meter, else both levels, else total over price. Returns null when none gives a positive energy. */
+/** Uses the meter, else both levels, else total over price. Returns null when that gives no positive energy. */
 export function getChargeEnergyKwh(facts: ChargeFacts, vehicle: Vehicle, at: Instant): number | null {
-  const { meteredKwh, startPct, endPct, pricePerKwh, statedTotal } = facts;
+  const { meteredKwh, startPct, endPct, pricePerKwh, statedTotal, lossPct = vehicle.chargingLossPct } = facts;
   let energyKwh = 0;
   if (meteredKwh !== null) {
     energyKwh = meteredKwh;
   } else if (startPct !== null && endPct !== null) {
-    energyKwh = (((endPct - startPct) / 100) * getUsableKwhAt(vehicle, at)) / (1 - vehicle.chargingLossPct / 100);
+    energyKwh = (((endPct - startPct) / 100) * getUsableKwhAt(vehicle, at)) / (1 - lossPct / 100);
   } else if (statedTotal !== null && pricePerKwh !== null && pricePerKwh !== 0) {
-    energyKwh = convertFromMoney(statedTotal) / pricePerKwh;
+    energyKwh = (convertFromMoney(statedTotal) - getFeeAmount(facts)) / pricePerKwh;
   }
-  return energyKwh > 0 ? roundHalfUp(energyKwh, 6) : null;
+  const roundedKwh = roundHalfUp(energyKwh, 6);
+  return roundedKwh > 0 ? roundedKwh : null;
 }
 
-function getChargeCost(
-  facts: ChargeFacts,
-  energyKwh: number,
-  currency: string,
-): Pick<Charge, 'totalCost' | 'costSource'> {
-  if (facts.statedTotal !== null) return { totalCost: facts.statedTotal, costSource: 'total' };
-  if (facts.pricePerKwh === null) return { totalCost: null, costSource: null };
-  return { totalCost: convertToMoney(energyKwh * roundPrice(facts.pricePerKwh), currency), costSource: 'price' };
+function getFeeAmount({ fees }: ChargeFacts): number {
+  return fees === null ? 0 : convertFromMoney(fees);
+}
+
+/** A stated total wins over the price. Returns null when the cost is unknown. */
+export function getChargeCost(facts: ChargeFacts, energyKwh: number, currency: string): Money | null {
+  if (facts.statedTotal !== null || facts.pricePerKwh === null) return facts.statedTotal;
+  return convertToMoney(energyKwh * roundPrice(facts.pricePerKwh) + getFeeAmount(facts), currency);
 }
 
 /** Derives the energy and the cost. Throws when `getChargeEnergyKwh` returns null. */
@@ -84,12 +95,15 @@ export function buildCharge(entry: Entry, facts: ChargeFacts, vehicle: Vehicle, 
     endPct: facts.endPct,
     energyKwh,
     isEnergyEstimated: facts.meteredKwh === null,
+    lossPct: facts.lossPct ?? vehicle.chargingLossPct,
     odometerKm: facts.odometerKm,
     locationLabel: facts.locationLabel,
     isHome: facts.isHome,
     durationMinutes: facts.durationMinutes,
     pricePerKwh: facts.pricePerKwh === null ? null : roundPrice(facts.pricePerKwh),
-    ...getChargeCost(facts, energyKwh, currency),
+    fees: facts.fees,
+    totalCost: getChargeCost(facts, energyKwh, currency),
+    isTotalStated: facts.statedTotal !== null,
     note: facts.note,
   };
 }
@@ -98,11 +112,6 @@ export function getChargeFacts(charge: Charge): ChargeFacts {
   return {
     ...charge,
     meteredKwh: charge.isEnergyEstimated ? null : charge.energyKwh,
-    statedTotal: charge.costSource === 'price' ? null : charge.totalCost,
+    statedTotal: charge.isTotalStated ? charge.totalCost : null,
   };
-}
-
-/** Derives an estimated charge again after the capacity of `vehicle` was corrected. */
-export function recalculateCharge(charge: Charge, vehicle: Vehicle, currency: string): Charge {
-  return buildCharge(charge, getChargeFacts(charge), vehicle, currency);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { roundHalfUp } from './rounding';
 
-const THOUSANDTHS_PER_UNIT = 1000;
+export const THOUSANDTHS_PER_UNIT = 1000;
 export const PRICE_DIGITS = 6;
 export const MAX_AMOUNT = 10_000_000_000;
 export const MAX_PRICE_PER_KWH = 1_000_000;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { instantSchema } from './moment';
 import { currencySchema, pricePerKwhSchema } from './money';
 import { DISTANCE_UNITS, EFFICIENCY_UNITS, type EfficiencyUnit } from './units';
 
@@ -13,6 +14,7 @@ export const settingsSchema = z.object({
   efficiencyUnit: z.enum(EFFICIENCY_UNITS).nullable(),
   currency: currencySchema,
   defaultPricePerKwh: pricePerKwhSchema.nullable(),
+  defaultPriceChangedAt: instantSchema.nullable(),
   /** Null follows the device. */
   language: z.enum(LANGUAGES).nullable(),
   isOnboarded: z.boolean(),
@@ -25,6 +27,7 @@ export const DEFAULT_SETTINGS: Settings = {
   efficiencyUnit: null,
   currency: 'EUR',
   defaultPricePerKwh: null,
+  defaultPriceChangedAt: null,
   language: null,
   isOnboarded: false,
 };

@@ -9,7 +9,7 @@ import { rideSchema } from './ride';
 import { serviceJobSchema } from './service/job';
 import { serviceTaskSchema } from './service/task';
 import { settingsSchema } from './settings';
-import { tariffSchema } from './tariff';
+import { tariffSchema } from './charging/tariff';
 import { vehicleSchema } from './vehicle';
 
 /** Every table follows the tables that it references, so this order is safe for inserts. */

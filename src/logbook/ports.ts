@@ -1,3 +1,5 @@
+import type { FileExtension } from '@/formats/file-types';
+
 export interface PickedFile {
   name: string;
   /** Known before the file is read, so that an oversized file is refused at once. */
@@ -8,7 +10,7 @@ export interface PickedFile {
 export interface OutgoingFile {
   /** Without the extension. The adapter removes the characters that a file system forbids. */
   baseName: string;
-  extension: 'json' | 'csv' | 'zip' | 'ics' | 'db';
+  extension: FileExtension;
   /** Written in order, strings as UTF-8. A large file comes in many chunks, so that no single write blocks the screen. */
   chunks: readonly (string | Uint8Array)[];
 }
@@ -24,16 +26,4 @@ export interface FilesPort {
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: OutgoingFile): Promise<void>;
   sharePdf(request: PdfRequest): Promise<void>;
-}
-
-export interface DeviceLocale {
-  /** BCP 47, such as `de-DE`. */
-  languageTag: string;
-  regionCode: string | null;
-  currencyCode: string | null;
-  decimalMark: '.' | ',';
-  /** 0 is Sunday. */
-  firstWeekday: number;
-  /** Null follows `languageTag`. */
-  uses24HourClock: boolean | null;
 }

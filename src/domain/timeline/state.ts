@@ -66,3 +66,11 @@ export function getRideStartPct(state: VehicleState): number | null {
 export function getChargeStartPct(state: VehicleState): number | null {
   return state.batteryEvent?.kind === 'charge' ? null : getRideStartPct(state);
 }
+
+// Odometers are shown to a tenth of a unit, so a value copied from the screen can be this much lower.
+const DISPLAY_ROUNDING_KM = 0.081;
+
+/** The earlier event that `odometerKm` falls below, or null when it does not. */
+export function findHigherEvent({ odometerEvent }: VehicleState, odometerKm: number): TimelineEvent | null {
+  return compareKm(odometerEvent?.odometerKm ?? 0, odometerKm) > DISPLAY_ROUNDING_KM ? odometerEvent : null;
+}

@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '@/domain/calendar';
+import { isInRange, type DateRange, type LocalDate } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
 import type { OdometerStep } from '@/domain/timeline/event';
 import { traceOdometer, type OdometerTrace } from '@/domain/timeline/odometer-trace';
@@ -6,12 +6,13 @@ import { sortTimeline } from '@/domain/timeline/order';
 
 import type { Reader } from '../repository';
 import { matchRange, NEWEST_FIRST, OLDEST_FIRST } from '../rows';
+import { loadRideDays, type RideDay } from './load-ride-days';
 
 /** How many odometer values on each side of a range are read, to judge the values inside it. */
 const CONTEXT_EVENT_COUNT = 20;
 
 /** One day of one table. */
-export interface OdometerDay {
+interface OdometerDay {
   localDate: LocalDate;
   minOdometerKm: number | null;
   maxOdometerKm: number | null;
@@ -20,7 +21,7 @@ export interface OdometerDay {
 }
 
 /** Widens `range` to include the odometer values around it: a gap or an outlier can cross its ends. */
-export async function widenToOdometerContext(reader: Reader, vehicleId: string, range: DateRange): Promise<DateRange> {
+async function widenToOdometerContext(reader: Reader, vehicleId: string, range: DateRange): Promise<DateRange> {
   const where = { vehicleId, odometerKm: { not: null } };
   const limit = CONTEXT_EVENT_COUNT;
   const earlier = await reader.listRows('timeline', {
@@ -78,9 +79,10 @@ export async function loadOdometerTrace(
   reader: Reader,
   vehicleId: string,
   range: DateRange,
-  rideDays: readonly OdometerDay[],
-): Promise<OdometerTrace> {
-  const where = { vehicleId, localDate: matchRange(range) };
+): Promise<OdometerTrace & { rideDays: RideDay[] }> {
+  const contextRange = await widenToOdometerContext(reader, vehicleId, range);
+  const rideDays = await loadRideDays(reader, vehicleId, contextRange);
+  const where = { vehicleId, localDate: matchRange(contextRange) };
   const query = {
     where: { ...where, odometerKm: { not: null } },
     groupBy: ['localDate'],
@@ -102,6 +104,7 @@ export async function loadOdometerTrace(
 
     const trace = traceOdometer([...stepsByDate.keys()].sort().flatMap((date) => stepsByDate.get(date) ?? []));
     datesToExpand = summaries.filter((summary) => trace.outlierIds.has(summary.id)).map((summary) => summary.localDate);
-    if (datesToExpand.length === 0) return trace;
+    if (datesToExpand.length === 0)
+      return { ...trace, rideDays: rideDays.filter((day) => isInRange(day.localDate, range)) };
   }
 }

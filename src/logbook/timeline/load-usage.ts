@@ -8,7 +8,7 @@ import type { Vehicle } from '@/domain/vehicle';
 
 import type { Reader } from '../repository';
 import { matchRange, NEWEST_FIRST } from '../rows';
-import { loadOdometerTrace, widenToOdometerContext } from './load-odometer-trace';
+import { loadOdometerTrace } from './load-odometer-trace';
 
 /** Charges read before a range, to start its first leg and to establish the usual consumption. */
 const CONTEXT_CHARGE_COUNT = 20;
@@ -50,22 +50,7 @@ async function loadLegs(reader: Reader, vehicle: Vehicle, range: DateRange): Pro
 }
 
 export async function loadUsage(reader: Reader, vehicle: Vehicle, range: DateRange): Promise<Usage> {
-  const contextRange = await widenToOdometerContext(reader, vehicle.id, range);
-  const contextDays = await reader.aggregateRows('rides', {
-    where: { vehicleId: vehicle.id, localDate: matchRange(contextRange) },
-    groupBy: ['localDate'],
-    measures: {
-      rideCount: ['count', 'distanceKm'],
-      unmeteredRideCount: ['count', 'distanceKm', { endOdometerKm: null }],
-      distanceKm: ['sum', 'distanceKm'],
-      energyWh: ['sum', 'energyWh'],
-      kmWithEnergy: ['sum', 'distanceKm', { energyWh: { not: null } }],
-      minOdometerKm: ['min', 'startOdometerKm'],
-      maxOdometerKm: ['max', 'endOdometerKm'],
-    },
-  });
-  const { gaps } = await loadOdometerTrace(reader, vehicle.id, contextRange, contextDays);
-  const rideDays = contextDays.filter((day) => isInRange(day.localDate, range));
+  const { gaps, rideDays } = await loadOdometerTrace(reader, vehicle.id, range);
 
   const kmByDate = spreadGaps(gaps, range);
   const unloggedKm = sumBy([...kmByDate.values()], (dailyKm) => dailyKm);

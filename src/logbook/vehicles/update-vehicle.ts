@@ -1,4 +1,4 @@
-import { recalculateCharge } from '@/domain/charge';
+import { buildCharge, getChargeFacts } from '@/domain/charge';
 import { buildRide, getRideFacts } from '@/domain/ride';
 import { getUsableKwh, vehicleSchema, type Vehicle } from '@/domain/vehicle';
 
@@ -28,7 +28,7 @@ async function recalculateEnergies(writer: Writer, vehicle: Vehicle): Promise<vo
   const charges = await writer.listRows('charges', { where: { ...onCurrentBattery, isEnergyEstimated: true } });
   await putCharges(
     writer,
-    charges.map((charge) => recalculateCharge(charge, vehicle, currency)),
+    charges.map((charge) => buildCharge(charge, getChargeFacts(charge), vehicle, currency)),
   );
 }
 

@@ -16,12 +16,15 @@ export const CHARGING_TABLES = `
     endPct REAL,
     energyKwh REAL NOT NULL,
     isEnergyEstimated INTEGER NOT NULL,
+    lossPct REAL NOT NULL,
     odometerKm REAL,
     locationLabel TEXT,
     isHome INTEGER,
     durationMinutes REAL,
     pricePerKwh REAL,
+    fees INTEGER,
     totalCost INTEGER,
-    costSource TEXT,
+    isTotalStated INTEGER NOT NULL,
     note TEXT`,
-  )}`;
+  )}
+  CREATE INDEX chargesByLocation ON charges (locationLabel, at) WHERE locationLabel IS NOT NULL;`;

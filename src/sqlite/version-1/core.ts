@@ -15,6 +15,7 @@ export const CORE_TABLES = `
     efficiencyUnit TEXT,
     currency TEXT NOT NULL,
     defaultPricePerKwh REAL,
+    defaultPriceChangedAt INTEGER,
     language TEXT,
     isOnboarded INTEGER NOT NULL
   ) STRICT;

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+
+import { openDeviceRepository } from '@/device/database';
+import { Root } from '@/root';
+import type { Ports } from '@/state/ports';
+
+import { SampleBar } from './sample/sample-bar';
+import { SingleTab } from './single-tab';
+import { loadChartEngine } from './stand-ins/chart-engine';
+import { BrowserDatePicker } from './stand-ins/date-picker';
+import { browserFiles } from './stand-ins/files';
+import { getBrowserLocale } from './stand-ins/locale';
+
+const ports: Ports = {
+  openRepository: openDeviceRepository,
+  getNow: () => Date.now(),
+  createId: randomUUID,
+  locale: getBrowserLocale(),
+  files: browserFiles,
+  DatePicker: BrowserDatePicker,
+  loadChartEngine,
+  // A browser has no splash screen.
+  hideSplashScreen: () => undefined,
+};
+
+function Preview(): ReactNode {
+  return (
+    <SingleTab>
+      <Root ports={ports}>
+        <SampleBar />
+      </Root>
+    </SingleTab>
+  );
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,48 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { buildFileName, FILE_TYPES, type FileExtension } from '@/formats/file-types';
+import type { FilesPort } from '@/logbook/ports';
+
+const PAPER_SIZES_PT = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+// iOS ignores the margins of a CSS @page rule.
+const IOS_MARGINS_PT = { top: 42, right: 42, bottom: 42, left: 42 };
+
+function prepareExportFile(baseName: string, extension: FileExtension): File {
+  const directory = new Directory(Paths.cache, 'exports');
+  directory.create({ idempotent: true });
+  const file = new File(directory, buildFileName(baseName, extension));
+  if (file.exists) file.delete();
+  return file;
+}
+
+function openShareSheet(file: File, extension: FileExtension): Promise<void> {
+  const { mimeType, uti } = FILE_TYPES[extension];
+  return shareAsync(file.uri, { mimeType, UTI: uti });
+}
+
+export const deviceFiles: FilesPort = {
+  async pickFile() {
+    // No type filter: Android providers report unreliable MIME types for CSV and JSON.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+
+  async shareFile({ baseName, extension, chunks }) {
+    const file = prepareExportFile(baseName, extension);
+    file.create();
+    for (const chunk of chunks) file.write(chunk, { append: true });
+    await openShareSheet(file, extension);
+  },
+
+  async sharePdf({ baseName, html, paperSize }) {
+    const { uri } = await printToFileAsync({ html, ...PAPER_SIZES_PT[paperSize], margins: IOS_MARGINS_PT });
+    const file = prepareExportFile(baseName, 'pdf');
+    await new File(uri).move(file);
+    await openShareSheet(file, 'pdf');
+  },
+};

@@ -1,0 +1,1 @@
+export const range = { title: 'Range' } as const;

@@ -1,0 +1,1 @@
+export const importing = { title: 'Import from a file' } as const;

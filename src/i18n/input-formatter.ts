@@ -1,0 +1,29 @@
+import { convertFromMoney, type Money } from '@/domain/money';
+import { formatTypedNumber, parseTypedNumber, type NumberKind } from '@/domain/typed-number';
+import { convertFromKm } from '@/domain/units';
+
+import type { FormatContext } from './format-context';
+
+const DISTANCE_DIGITS = 2;
+
+/** Converts between numbers and the text of a form field. Null is a blank field. */
+export interface InputFormatter {
+  /** NaN when `text` is not a number. */
+  parseInput(text: string, kind?: NumberKind): number | null;
+  formatInput(value: number | null, kind?: NumberKind): string;
+  formatDistanceInput(distanceKm: number | null, kind?: NumberKind): string;
+  formatMoneyInput(money: Money | null): string;
+}
+
+export function createInputFormatter({ settings, locale }: FormatContext): InputFormatter {
+  const context = { decimalMark: locale.decimalMark, currency: settings.currency };
+  return {
+    parseInput: (text, kind = 'general') => parseTypedNumber(text, kind, context),
+    formatInput: (value, kind = 'general') => formatTypedNumber(value, kind, context),
+    formatDistanceInput: (distanceKm, kind = 'odometer') =>
+      distanceKm === null
+        ? ''
+        : formatTypedNumber(convertFromKm(distanceKm, settings.distanceUnit), kind, context, DISTANCE_DIGITS),
+    formatMoneyInput: (money) => (money === null ? '' : formatTypedNumber(convertFromMoney(money), 'money', context)),
+  };
+}

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPathByValue,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { usePorts } from '@/state/ports';
+import { useFormatter, useSettings } from '@/state/settings';
+
+import type { FormEnvironment } from './field-schemas';
+
+export type Form<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
+
+/** Binds an input to the field `name`, which must hold a `Value`. */
+export interface Binding<Values extends FieldValues, Output, Value> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Value>;
+}
+
+export function useFormEnvironment(): FormEnvironment {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const settings = useSettings();
+  const { getNow } = usePorts();
+  return useMemo(() => ({ t, formatter, settings, getNow }), [t, formatter, settings, getNow]);
+}
+
+export function useZodForm<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+  initialValues: NoInfer<Values>,
+): Form<Values, Output> {
+  return useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: initialValues as DefaultValues<Values>,
+  });
+}

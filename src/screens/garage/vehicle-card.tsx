@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/i18n/formatter';
+import type { VehicleSummary } from '@/logbook/vehicles/read-garage';
+import { useFormatter } from '@/state/settings';
+import { Card } from '@/ui/card';
+import { IconTile } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Caption, Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+import { BatterySummary } from '../shared/battery-summary';
+import { LogButtons } from '../shared/log-buttons';
+import { openScreen } from '../shared/routes';
+import { VEHICLE_ICONS } from '../shared/vehicle-icons';
+
+export function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { vehicle, state } = summary;
+  return (
+    <Card aria-label={vehicle.name}>
+      <Touchable onPress={() => openScreen('/vehicle', { vehicleId: vehicle.id })}>
+        <Column gap="xs">
+          <Row gap="md">
+            <IconTile icon={VEHICLE_ICONS[vehicle.type]} />
+            <Column gap="none" fills>
+              <Text variant="subheading">{vehicle.name}</Text>
+              <Caption>
+                {joinDetails(
+                  state.odometerKm !== null && formatter.formatOdometer(state.odometerKm),
+                  t('garage.health', { percent: formatter.formatPercent(vehicle.healthPct) }),
+                )}
+              </Caption>
+            </Column>
+          </Row>
+          <BatterySummary summary={summary} />
+        </Column>
+      </Touchable>
+      <Row wraps>
+        <LogButtons vehicleId={vehicle.id} rideVariant="tonal" />
+      </Row>
+    </Card>
+  );
+}

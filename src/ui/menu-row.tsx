@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Caption, Text } from './text';
+import { MIN_TOUCH_SIZE, SPACE } from './theme';
+import { Touchable } from './touchable';
+
+interface MenuRowProps {
+  label: string;
+  detail?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+/** A row in a card or a sheet that opens a screen or starts an action. */
+export function MenuRow({ label, detail, icon, isDestructive, onPress }: MenuRowProps): ReactNode {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      <Column gap="none" fills>
+        <Text variant="control" color={isDestructive ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {detail !== undefined && <Caption>{detail}</Caption>}
+      </Column>
+      <Icon icon={ChevronRight} color="muted" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './text';
+import { CONTENT_COLUMN, createStylesHook, RADIUS, SPACE } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * A modal panel at the bottom of the screen, open while it is mounted. It does not avoid the keyboard.
+ * It has no animation, because iOS cannot present one modal while another is still closing.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <View style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: insets.top + SPACE.xxl }]}
+        />
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.panel}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+        >
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  dismissArea: { flexGrow: 1 },
+  panel: {
+    ...CONTENT_COLUMN,
+    flexGrow: 0,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xl },
+}));

@@ -1,0 +1,113 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { CONTROL_HEIGHT, RADIUS, SPACE, useColors } from './theme';
+import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
+
+interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 8000;
+const TAB_BAR_CLEARANCE = 76;
+
+export function showToast(message: string, action?: ToastAction): void {
+  Toast.show({
+    type: 'success',
+    position: 'bottom',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+/** Errors appear at the top, where the keyboard cannot cover them. */
+export function showErrorToast(message: string, action?: ToastAction): void {
+  Toast.show({ type: 'error', position: 'top', text1: message, props: { action }, visibilityTime: LONG_DURATION_MS });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function ToastView({
+  type,
+  text1: message,
+  isVisible,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const colors = useColors();
+  const isError = type === 'error';
+  useAnnouncement(isVisible ? message : undefined);
+  // The library keeps a hidden toast mounted off screen, where a screen reader would still find its action.
+  if (!isVisible) return null;
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
+    >
+      <View style={styles.message}>
+        <Icon icon={isError ? CircleAlert : CircleCheck} color="background" />
+        <Text variant="control" color="background">
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="strong" color="background" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => <ToastView {...params} />,
+  error: (params) => <ToastView {...params} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} bottomOffset={insets.bottom + TAB_BAR_CLEARANCE} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    borderRadius: RADIUS.control,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    pointerEvents: 'none',
+  },
+  action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+});
