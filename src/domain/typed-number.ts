@@ -9,7 +9,7 @@ export interface TypingContext {
   currency: string;
 }
 
-const IGNORED_SYMBOLS = /[\p{Sc}%％]/gu;
+const OUTER_SYMBOLS = /^([-+]?)\s*\p{Sc}|[\p{Sc}%]$/gu;
 const EASTERN_ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const UNGROUPED_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -18,11 +18,12 @@ const GROUPED_NUMBER = /^([1-9]\d{0,2}([., '’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.
 
 function normalizeText(text: string): string {
   return text
-    .replace(IGNORED_SYMBOLS, '')
     .normalize('NFKC')
     .replace(EASTERN_ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace('\u066B', '.')
     .replace('\u2212', '-')
+    .trim()
+    .replace(OUTER_SYMBOLS, '$1')
     .trim();
 }
 

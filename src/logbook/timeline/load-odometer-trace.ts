@@ -51,7 +51,12 @@ function summarizeDay(localDate: LocalDate, parts: readonly OdometerDay[]): Odom
     if (maxOdometerKm !== null) step.odometerKm = Math.max(step.odometerKm ?? 0, maxOdometerKm);
     step.distanceKm += distanceKm;
   }
-  return step;
+  // A single value must count once, or it would outweigh a value that contradicts it.
+  return step.startOdometerKm === step.odometerKm ? { ...step, startOdometerKm: null } : step;
+}
+
+function isOverlapping(earlier: OdometerStep | undefined, later: OdometerStep | undefined): boolean {
+  return (earlier?.odometerKm ?? 0) > (later?.startOdometerKm ?? later?.odometerKm ?? Infinity);
 }
 
 /** The days on which the order of events matters, so that a summary cannot stand for them. */
@@ -67,6 +72,7 @@ async function findOrderSensitiveDates(
     // An outlier on the first or last day contradicts no other day.
     ...meteredDays.slice(0, 1),
     ...meteredDays.slice(-1),
+    ...meteredDays.filter((day, index) => isOverlapping(meteredDays[index - 1], day) || isOverlapping(day, meteredDays[index + 1])),
     ...rideDays.filter((day) => day.unmeteredRideCount && meteredDates.has(day.localDate)),
     ...(await reader.listRows('readings', { where: { ...where, kind: { not: 'update' } } })),
     ...(await reader.listRows('jobs', { where: { ...where, isOdometerReading: true } })),

@@ -106,8 +106,7 @@ export function useSaveVehicle(id: string, stored: VehicleContext | null): (outp
     const details = { ...typedDetails, capacityKwh };
     const isSaved = stored
       ? await saveChanges(stored, { details, reading })
-      : (await runWrite(addVehicle, { ...details, id }, { ...reading, batteryPct: reading.batteryPct ?? 100 })) !==
-        null;
+      : (await runWrite(addVehicle, { ...details, id }, reading)) !== null;
     if (isSaved) showToast(t('vehicle.saved'));
     return isSaved;
   };

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,10 @@ function VehicleForm({ id, title, stored }: { id: string; title: string; stored:
   const environment = useFormEnvironment();
   const { t, formatter } = environment;
   const schema = useMemo(() => createVehicleSchema(environment, stored), [environment, stored]);
-  const form = useZodForm(schema, getInitialVehicleValues(stored, formatter));
+  const { newId, name = '' } = useLocalSearchParams<{ newId?: string; name?: string }>();
+  // An import passes newId. Its history decides the battery level, so the usual 100% is not prefilled.
+  const importValues = newId === undefined ? {} : { name, batteryPct: '' };
+  const form = useZodForm(schema, { ...getInitialVehicleValues(stored, formatter), ...importValues });
   const { control } = form;
   const [capacityUnit, gaugeBars] = useWatch({ control, name: ['capacityUnit', 'gaugeBars'] });
   const saveVehicle = useSaveVehicle(id, stored);
