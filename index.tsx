@@ -3,15 +3,17 @@ import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { openDeviceRepository } from '@/device/database';
+import { deviceDatabaseFiles } from '@/device/database-files';
 import { DeviceDatePicker } from '@/device/date-picker';
 import { deviceFiles } from '@/device/files';
 import { getDeviceLocale } from '@/device/locale';
+import { expoSqliteEngine } from '@/device/sqlite-engine';
 import { Root } from '@/root';
+import { createDatabasePort } from '@/sqlite/database-port';
 import type { Ports } from '@/state/ports';
 
 const ports: Ports = {
-  openRepository: openDeviceRepository,
+  database: createDatabasePort(expoSqliteEngine, deviceDatabaseFiles),
   getNow: Date.now,
   createId: randomUUID,
   locale: getDeviceLocale(),

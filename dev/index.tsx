@@ -2,19 +2,21 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
-import { openDeviceRepository } from '@/device/database';
+import { expoSqliteEngine } from '@/device/sqlite-engine';
 import { Root } from '@/root';
+import { createDatabasePort } from '@/sqlite/database-port';
 import type { Ports } from '@/state/ports';
 
 import { SampleBar } from './sample/sample-bar';
 import { SingleTab } from './single-tab';
 import { loadChartEngine } from './stand-ins/chart-engine';
+import { browserDatabaseFiles } from './stand-ins/database-files';
 import { BrowserDatePicker } from './stand-ins/date-picker';
 import { browserFiles } from './stand-ins/files';
 import { getBrowserLocale } from './stand-ins/locale';
 
 const ports: Ports = {
-  openRepository: openDeviceRepository,
+  database: createDatabasePort(expoSqliteEngine, browserDatabaseFiles),
   getNow: () => Date.now(),
   createId: randomUUID,
   locale: getBrowserLocale(),

@@ -31,4 +31,7 @@ export const browserFiles: FilesPort = {
     if (!tab) throw new Error('window.open returned null: pop-ups are blocked');
     tab.addEventListener('load', () => tab.print());
   },
+
+  // A download leaves no copy with the page.
+  deleteCachedFiles: () => Promise.resolve(),
 };

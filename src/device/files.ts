@@ -10,8 +10,12 @@ const PAPER_SIZES_PT = { a4: { width: 595, height: 842 }, letter: { width: 612, 
 // iOS ignores the margins of a CSS @page rule.
 const IOS_MARGINS_PT = { top: 42, right: 42, bottom: 42, left: 42 };
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+// expo-document-picker and expo-print write to the other two.
+const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+
 function prepareExportFile(baseName: string, extension: FileExtension): File {
-  const directory = new Directory(Paths.cache, 'exports');
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   const file = new File(directory, buildFileName(baseName, extension));
   if (file.exists) file.delete();
@@ -44,5 +48,12 @@ export const deviceFiles: FilesPort = {
     const file = prepareExportFile(baseName, 'pdf');
     await new File(uri).move(file);
     await openShareSheet(file, 'pdf');
+  },
+
+  async deleteCachedFiles() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -2,15 +2,22 @@ import { z } from 'zod';
 
 import { instantSchema } from './moment';
 
+/** Restores alternate between two slots, so one that fails cannot overwrite the copy made by the previous one. */
+const safetyCopySchema = z.object({ slot: z.enum(['a', 'b']), createdAt: instantSchema });
+export type SafetyCopy = z.infer<typeof safetyCopySchema>;
+export type SafetyCopySlot = SafetyCopy['slot'];
+
 /** State of this database that the owner does not edit. */
 export const metadataSchema = z.object({
   id: z.literal('metadata'),
   /** At least the highest `sequence` of any entry, and at least the number of entries. */
   lastSequence: z.int().min(0),
   lastBackupAt: instantSchema.nullable(),
-  /** When the oldest entry that is in no backup was made. */
+  /** When the oldest change that is in no backup was made. */
   unbackedSince: instantSchema.nullable(),
   reminderDismissedAt: instantSchema.nullable(),
+  /** Holds the data that the last restore replaced. */
+  safetyCopy: safetyCopySchema.nullable(),
 });
 export type Metadata = z.infer<typeof metadataSchema>;
 
@@ -20,4 +27,5 @@ export const DEFAULT_METADATA: Metadata = {
   lastBackupAt: null,
   unbackedSince: null,
   reminderDismissedAt: null,
+  safetyCopy: null,
 };

@@ -10,3 +10,16 @@ export class LogbookError extends Error {
     this.code = code;
   }
 }
+
+export type DatabaseErrorCode = 'damaged' | 'missing' | 'migrationFailed' | 'newerVersion';
+
+/** The database file cannot be used. It leads to the recovery screen. */
+export class DatabaseError extends Error {
+  readonly code: DatabaseErrorCode;
+
+  constructor(code: DatabaseErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'DatabaseError';
+    this.code = code;
+  }
+}

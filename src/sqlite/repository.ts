@@ -2,6 +2,7 @@ import type { Repository, Writer } from '@/logbook/repository';
 
 import { decodeRows } from './columns';
 import type { SqlDriver, SqlRow } from './driver';
+import { rethrowSqliteError } from './errors';
 import { migrateDatabase } from './migrations';
 import { buildAggregate, buildDelete, buildSelect, buildUpsert, type Statement } from './statements';
 import { runInTransaction } from './transaction';
@@ -9,7 +10,7 @@ import { runInTransaction } from './transaction';
 /** Bounds the time for which serializing one statement blocks the JavaScript thread. */
 const UPSERT_BATCH_SIZE = 2000;
 
-function createWriter(driver: SqlDriver): Writer {
+export function createWriter(driver: SqlDriver): Writer {
   const runStatement = ({ sql, parameters }: Statement): Promise<SqlRow[]> => driver.runStatement(sql, parameters);
   return {
     listRows: async (source, query = {}) => decodeRows(source, await runStatement(buildSelect(source, query))),
@@ -26,6 +27,8 @@ function createWriter(driver: SqlDriver): Writer {
 }
 
 export async function openSqliteRepository(driver: SqlDriver): Promise<Repository> {
+  // secure_delete overwrites deleted rows. temp_store avoids temporary files, for which Android has no directory.
+  await driver.executeScript('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
   // Foreign keys stay off during migrations: with them on, rebuilding a table deletes its children.
   await migrateDatabase(driver);
   await driver.executeScript('PRAGMA foreign_keys = ON');
@@ -34,7 +37,7 @@ export async function openSqliteRepository(driver: SqlDriver): Promise<Repositor
   // Transactions that overlap on one connection corrupt each other, so every operation waits for the previous one.
   let queueTail: Promise<unknown> = Promise.resolve();
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
+    const result = queueTail.then(operation).catch(rethrowSqliteError);
     queueTail = result.catch(() => undefined);
     return result;
   }

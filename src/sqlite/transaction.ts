@@ -1,5 +1,3 @@
-import { LogbookError } from '@/logbook/errors';
-
 import type { SqlDriver } from './driver';
 
 export async function runInTransaction<Result>(driver: SqlDriver, operation: () => Promise<Result>): Promise<Result> {
@@ -11,9 +9,6 @@ export async function runInTransaction<Result>(driver: SqlDriver, operation: () 
   } catch (error) {
     // After SQLITE_FULL the transaction is already rolled back and ROLLBACK throws. The first error is the cause.
     await driver.executeScript('ROLLBACK').catch(() => undefined);
-    if (String(error).includes('database or disk is full')) {
-      throw new LogbookError('diskFull', 'Transaction failed with SQLITE_FULL', { cause: error });
-    }
     throw error;
   }
 }

@@ -2,8 +2,7 @@ import { createContext, type ComponentType } from 'react';
 
 import type { DeviceLocale } from '@/domain/locale';
 import type { Instant } from '@/domain/moment';
-import type { FilesPort } from '@/logbook/ports';
-import type { Repository } from '@/logbook/repository';
+import type { DatabasePort, FilesPort } from '@/logbook/ports';
 import { useRequiredContext } from '@/ui/use-required-context';
 
 export interface DatePickerProps {
@@ -17,7 +16,7 @@ export interface DatePickerProps {
 
 /** Everything that the app needs from the device. An entry point builds it and passes it to `Root`. */
 export interface Ports {
-  openRepository(): Promise<Repository>;
+  database: DatabasePort;
   getNow(): Instant;
   createId(): string;
   locale: DeviceLocale;

@@ -12,16 +12,17 @@ import { SettingsProvider } from '@/state/settings';
 import { AsyncContent } from '@/ui/async-content';
 import { DialogProvider } from '@/ui/dialog';
 import { useAreFontsReady } from '@/ui/fonts';
+import { ProgressProvider } from '@/ui/progress';
 import { ToastHost } from '@/ui/toast';
 
 /** Opens the logbook behind the splash screen, and renders `children` once it is ready. */
 export function LogbookGate({ children }: { children: ReactNode }): ReactNode {
-  const { openRepository, getNow, createId, hideSplashScreen } = usePorts();
+  const { database, getNow, createId, hideSplashScreen } = usePorts();
   const queryClient = useQueryClient();
   const areFontsReady = useAreFontsReady();
   const logbookResult = useQuery({
-    queryKey: createQueryKey('snapshot', openRepository, []),
-    queryFn: async (): Promise<Logbook> => ({ ...(await openRepository()), getNow, createId }),
+    queryKey: createQueryKey('snapshot', database, []),
+    queryFn: async (): Promise<Logbook> => ({ ...(await database.openRepository()), getNow, createId }),
   });
   const logbook = logbookResult.data;
   const settingsResult = useQuery({
@@ -49,11 +50,13 @@ export function LogbookGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <SettingsProvider settings={settings ?? DEFAULT_SETTINGS}>
       <DialogProvider>
-        {logbook && settings ? (
-          <LogbookContext value={logbook}>{children}</LogbookContext>
-        ) : (
-          failedResult && <AsyncContent<unknown> result={failedResult}>{() => null}</AsyncContent>
-        )}
+        <ProgressProvider>
+          {logbook && settings ? (
+            <LogbookContext value={logbook}>{children}</LogbookContext>
+          ) : (
+            failedResult && <AsyncContent<unknown> result={failedResult}>{() => null}</AsyncContent>
+          )}
+        </ProgressProvider>
       </DialogProvider>
       <ToastHost />
     </SettingsProvider>

@@ -6,7 +6,8 @@ export const CORE_TABLES = `
     lastSequence INTEGER NOT NULL,
     lastBackupAt INTEGER,
     unbackedSince INTEGER,
-    reminderDismissedAt INTEGER
+    reminderDismissedAt INTEGER,
+    safetyCopy TEXT
   ) STRICT;
 
   CREATE TABLE settings (
