@@ -1,0 +1,51 @@
+import { addDays, countDaysBetween, getTrailingRange, type DateRange, type LocalDate } from './calendar';
+
+const TRAILING_DAY_COUNTS = { days30: 30, days90: 90, days365: 365 };
+const MONTH_COUNTS = { month: 1, year: 12 };
+
+export type CalendarUnit = keyof typeof MONTH_COUNTS;
+
+/** The calendar month or year that contains `date`. */
+export interface CalendarPeriod {
+  kind: CalendarUnit;
+  date: LocalDate;
+}
+
+export type Period =
+  { kind: keyof typeof TRAILING_DAY_COUNTS } | { kind: 'all' } | CalendarPeriod | { kind: 'custom'; range: DateRange };
+
+/** Any period but `all`, whose dates depend on the records. */
+type BoundedPeriod = Exclude<Period, { kind: 'all' }>;
+
+export function isCalendarPeriod(period: Period): period is CalendarPeriod {
+  return period.kind in MONTH_COUNTS;
+}
+
+/** The first day of the month or year that is `offset` units after `period`. */
+export function getCalendarStart({ kind, date }: CalendarPeriod, offset = 0): LocalDate {
+  const start = new Date(date);
+  start.setUTCMonth((kind === 'year' ? 0 : start.getUTCMonth()) + offset * MONTH_COUNTS[kind], 1);
+  return start.toISOString().slice(0, 10);
+}
+
+export function countDays({ from, to }: DateRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+export function getPeriodRange(period: BoundedPeriod, today: LocalDate): DateRange {
+  if (period.kind === 'custom') return period.range;
+  if (isCalendarPeriod(period)) return { from: getCalendarStart(period), to: addDays(getCalendarStart(period, 1), -1) };
+  return getTrailingRange(today, TRAILING_DAY_COUNTS[period.kind]);
+}
+
+/** The dates that `period` is compared with. A month or year still in progress is compared with an equal part. */
+export function getPreviousRange(period: Period, today: LocalDate): DateRange | null {
+  if (period.kind === 'all') return null;
+  const range = getPeriodRange(period, today);
+  const dayBefore = addDays(range.from, -1);
+  if (!isCalendarPeriod(period)) return getTrailingRange(dayBefore, countDays(range));
+
+  const from = getCalendarStart(period, -1);
+  const equalEnd = addDays(from, countDaysBetween(range.from, today));
+  return { from, to: today < range.to && equalEnd < dayBefore ? equalEnd : dayBefore };
+}

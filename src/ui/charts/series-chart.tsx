@@ -1,0 +1,104 @@
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+
+import { Text } from '../text';
+import { createStylesHook, SPACE } from '../theme';
+import { Axes, AXIS_FONT_SIZE, MAX_AXIS_FONT_SCALE } from './axes';
+import type { Mark, PlotData, PlotProps } from './plot-data';
+
+const CHART_HEIGHT = 150;
+const DIGIT_WIDTH = AXIS_FONT_SIZE * 0.62;
+
+interface SeriesChartProps {
+  kind: 'bar' | 'line';
+  data: PlotData;
+  /** Undefined while the chart engine loads. */
+  Plot: ComponentType<PlotProps> | undefined;
+}
+
+function findNearestMark(marks: readonly Mark[], x: number): Mark {
+  return marks.reduce((nearest, mark) => (Math.abs(mark.x - x) < Math.abs(nearest.x - x) ? mark : nearest));
+}
+
+/** Stands above the chart, clear of the finger. The two spacers keep it inside the card. */
+function Tooltip({ mark }: { mark: Mark }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tooltipTrack}>
+      <View style={{ flexGrow: mark.x }} />
+      <View style={styles.tooltip}>
+        <Text variant="caption" color="background" align="center">
+          {mark.label}
+        </Text>
+        <Text variant="strong" color="background" align="center">
+          {mark.valueLabel}
+        </Text>
+      </View>
+      <View style={{ flexGrow: 1 - mark.x }} />
+    </View>
+  );
+}
+
+/** Axes around a plot. Touching or dragging shows the nearest value, and touching that value again hides it. */
+export function SeriesChart({ kind, data, Plot }: SeriesChartProps): ReactNode {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+  const [plotWidth, setPlotWidth] = useState(1);
+  const [touchedMark, setTouchedMark] = useState<Mark | null>(null);
+  const selectedMark = touchedMark && data.marks.includes(touchedMark) ? touchedMark : null;
+
+  // The labels take their room from the padding and not from the canvas, because a resized canvas is slow to redraw.
+  const left = Math.max(...data.yTicks.map((tick) => tick.label.length)) * DIGIT_WIDTH * fontScale + SPACE.sm;
+  const padding = useMemo(() => ({ top: SPACE.sm, right: SPACE.sm, bottom: SPACE.xl, left }), [left]);
+
+  const findTouchedMark = (event: GestureResponderEvent): Mark =>
+    findNearestMark(data.marks, event.nativeEvent.locationX / plotWidth);
+
+  function toggleMark(event: GestureResponderEvent): void {
+    const mark = findTouchedMark(event);
+    setTouchedMark(mark === selectedMark ? null : mark);
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View style={[styles.layer, padding]}>
+        <Axes xTicks={data.xTicks} yTicks={data.yTicks} />
+        {selectedMark && <View style={[styles.cursor, { left: `${selectedMark.x * 100}%` }]} />}
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.layer]}>
+        {Plot && <Plot kind={kind} data={data} padding={padding} />}
+      </View>
+      {selectedMark && <Tooltip mark={selectedMark} />}
+      <View
+        style={[styles.touchArea, padding]}
+        onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={toggleMark}
+        onResponderMove={(event) => selectedMark && setTouchedMark(findTouchedMark(event))}
+        onResponderTerminate={() => setTouchedMark(null)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chart: { height: CHART_HEIGHT },
+  layer: { position: 'absolute', pointerEvents: 'none' },
+  touchArea: { position: 'absolute' },
+  cursor: { position: 'absolute', top: -SPACE.sm, bottom: 0, width: 2, marginLeft: -1, backgroundColor: colors.text },
+  tooltipTrack: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  tooltip: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: SPACE.sm,
+    backgroundColor: colors.text,
+  },
+}));
