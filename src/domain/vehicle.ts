@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { localDateSchema } from './calendar';
-import { idSchema, MAX_NAME_LENGTH, percentSchema } from './fields';
+import { idSchema, MAX_NAME_LENGTH, odometerKmSchema, percentSchema } from './fields';
 import { MAX_GAUGE_BARS, MIN_GAUGE_BARS } from './gauge';
 import { instantSchema, type Instant } from './moment';
 import { moneySchema } from './money';
@@ -30,8 +30,11 @@ export const vehicleSchema = z.object({
   chargingLossPct: z.number().min(0).max(MAX_CHARGING_LOSS_PCT),
   /** Oldest first. A record derives its energy from the battery that was fitted at its instant. */
   formerBatteries: z.array(z.object({ replacedAt: instantSchema, usableKwh: capacityKwhSchema })),
+  /** Oldest first. Capacity fade applies to the health that held at the early charges, so it is never counted twice. */
+  formerHealths: z.array(z.object({ replacedAt: instantSchema, healthPct: percentSchema })),
   purchaseDate: localDateSchema.nullable(),
   purchasePrice: moneySchema.nullable(),
+  purchaseOdometerKm: odometerKmSchema.nullable(),
   saleDate: localDateSchema.nullable(),
   salePrice: moneySchema.nullable(),
   alternative: alternativeSchema.nullable(),
@@ -48,8 +51,10 @@ export const VEHICLE_DEFAULTS = {
   gaugeBars: null,
   chargingLossPct: 0,
   formerBatteries: [],
+  formerHealths: [],
   purchaseDate: null,
   purchasePrice: null,
+  purchaseOdometerKm: null,
   saleDate: null,
   salePrice: null,
   alternative: null,
@@ -62,6 +67,10 @@ export function getUsableKwh(battery: Pick<Vehicle, 'capacityKwh' | 'usablePct'>
 
 export function getUsableKwhAt(vehicle: Vehicle, at: Instant): number {
   return vehicle.formerBatteries.find((battery) => at <= battery.replacedAt)?.usableKwh ?? getUsableKwh(vehicle);
+}
+
+export function getHealthPctAt(vehicle: Vehicle, at: Instant): number {
+  return vehicle.formerHealths.find((health) => at <= health.replacedAt)?.healthPct ?? vehicle.healthPct;
 }
 
 export function getRatedWhPerKm(vehicle: Vehicle): number | null {

@@ -1,4 +1,4 @@
-import { countDaysBetween, type DateRange, type LocalDate } from '@/domain/calendar';
+import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@/domain/calendar';
 import type { LocalTime, Moment } from '@/domain/moment';
 
 import { cacheByOptions, type FormatContext } from './format-context';
@@ -10,11 +10,14 @@ export interface DateFormatter {
   formatDay(date: LocalDate): string;
   /** `monthKey` is `YYYY-MM`. */
   formatMonth(monthKey: string): string;
+  /** 0 is Sunday. */
+  formatWeekday(weekday: number): string;
   formatTime(time: LocalTime): string;
   formatMoment(moment: Moment): string;
   formatDateRange(range: DateRange): string;
 }
 
+const REFERENCE_SUNDAY = '2023-01-01';
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 const FULL_DATE = { ...DAY_AND_MONTH, year: 'numeric' } as const;
 
@@ -52,6 +55,7 @@ export function createDateFormatter({ locale, language, t, getToday }: FormatCon
     formatDate,
     formatDay,
     formatTime,
+    formatWeekday: (weekday) => formatDate(addDays(REFERENCE_SUNDAY, weekday), { weekday: 'short' }),
     formatMonth: (monthKey) => formatDate(`${monthKey}-01`, { month: 'long', year: 'numeric' }),
     formatMoment: ({ localDate, localTime }) =>
       localTime === null ? formatDay(localDate) : `${formatDay(localDate)}, ${formatTime(localTime)}`,

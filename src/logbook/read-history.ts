@@ -83,11 +83,11 @@ export function readHistoryPage<Name extends EntryTableName>(
     if (!newest || !oldest) return { entries, monthTotals: new Map(), outlierIds: new Set(), nextCursor: undefined };
 
     const range = { from: oldest.localDate, to: newest.localDate };
+    const trace = query.table === 'expenses' ? null : await loadOdometerTrace(reader, query.vehicleId, range);
     return {
       entries,
       monthTotals: await loadMonthTotals(reader, query, range),
-      outlierIds:
-        query.table === 'expenses' ? new Set() : (await loadOdometerTrace(reader, query.vehicleId, range)).outlierIds,
+      outlierIds: new Set(entries.map((entry) => entry.id).filter((id) => trace?.outlierIds.has(id))),
       nextCursor: entries.length === PAGE_SIZE ? oldest : undefined,
     };
   });

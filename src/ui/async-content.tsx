@@ -18,6 +18,17 @@ export function Spinner(): ReactNode {
   return <ActivityIndicator aria-label={t('common.loading')} color={useColors().accent} style={styles.spinner} />;
 }
 
+/** The loading or failed state of `result`, or nothing once it has loaded. */
+export function AsyncStatus({ result }: { result: AsyncResult<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (!result.isError) return result.data === undefined && <Spinner />;
+  return (
+    <EmptyState icon={TriangleAlert} title={t('errors.readTitle')} message={t('errors.readMessage')}>
+      <Button label={t('common.retry')} variant="tonal" onPress={result.refetch} />
+    </EmptyState>
+  );
+}
+
 /** Renders `children` with the data of `result`, or its loading or failed state. */
 export function AsyncContent<Data>({
   result,
@@ -26,15 +37,7 @@ export function AsyncContent<Data>({
   result: AsyncResult<Data>;
   children(data: Data): ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
-  if (result.isError) {
-    return (
-      <EmptyState icon={TriangleAlert} title={t('errors.readTitle')} message={t('errors.readMessage')}>
-        <Button label={t('common.retry')} variant="tonal" onPress={result.refetch} />
-      </EmptyState>
-    );
-  }
-  return result.data === undefined ? <Spinner /> : children(result.data);
+  return result.isError || result.data === undefined ? <AsyncStatus result={result} /> : children(result.data);
 }
 
 const styles = StyleSheet.create({ spinner: { padding: SPACE.xxl } });

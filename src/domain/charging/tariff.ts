@@ -27,6 +27,7 @@ export const tariffSchema = z.object({
   feePerMinute: z.number().min(0).max(MAX_PRICE_PER_KWH).nullable(),
 });
 export type Tariff = z.infer<typeof tariffSchema>;
+export type TariffPrices = Omit<Tariff, 'id' | 'locationLabel'>;
 
 export function isTimeDependent(tariff: Tariff): boolean {
   return tariff.rates.length > 0 || tariff.feePerMinute !== null;

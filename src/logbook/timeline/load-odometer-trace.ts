@@ -72,7 +72,9 @@ async function findOrderSensitiveDates(
     // An outlier on the first or last day contradicts no other day.
     ...meteredDays.slice(0, 1),
     ...meteredDays.slice(-1),
-    ...meteredDays.filter((day, index) => isOverlapping(meteredDays[index - 1], day) || isOverlapping(day, meteredDays[index + 1])),
+    ...meteredDays.filter(
+      (day, index) => isOverlapping(meteredDays[index - 1], day) || isOverlapping(day, meteredDays[index + 1]),
+    ),
     ...rideDays.filter((day) => day.unmeteredRideCount && meteredDates.has(day.localDate)),
     ...(await reader.listRows('readings', { where: { ...where, kind: { not: 'update' } } })),
     ...(await reader.listRows('jobs', { where: { ...where, isOdometerReading: true } })),

@@ -10,7 +10,9 @@ import { getRow, loadSettings } from '../rows';
 
 export interface VehicleUpdate {
   id: string;
-  changes: Partial<Omit<Vehicle, 'id' | 'formerBatteries' | 'isArchived' | 'createdAt' | 'updatedAt'>>;
+  changes: Partial<
+    Omit<Vehicle, 'id' | 'formerBatteries' | 'formerHealths' | 'isArchived' | 'createdAt' | 'updatedAt'>
+  >;
   /** Why the usable capacity changed. A `replacement`, the default, leaves past energies as they are. */
   capacityChange?: 'replacement' | 'correction';
   reading?: Omit<ReadingInput, 'vehicleId' | 'moment'>;
@@ -43,6 +45,9 @@ export function updateVehicle(
     const hasCapacityChanged = getUsableKwh(vehicle) !== getUsableKwh(stored);
     if (hasCapacityChanged && capacityChange === 'replacement') {
       vehicle.formerBatteries.push({ replacedAt: now, usableKwh: getUsableKwh(stored) });
+    }
+    if (vehicle.healthPct !== stored.healthPct) {
+      vehicle.formerHealths.push({ replacedAt: now, healthPct: stored.healthPct });
     }
     await writer.putRows('vehicles', [vehicle]);
     if (hasCapacityChanged && capacityChange === 'correction') await recalculateEnergies(writer, vehicle);

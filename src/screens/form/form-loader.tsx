@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AsyncContent, type AsyncResult } from '@/ui/async-content';
+import { AsyncStatus, type AsyncResult } from '@/ui/async-content';
 import { Screen } from '@/ui/screen';
 
 interface FormLoaderProps<Data> {
@@ -14,7 +14,7 @@ export function FormLoader<Data>({ title, result, children }: FormLoaderProps<Da
   if (result.data !== undefined) return children(result.data);
   return (
     <Screen kind="modal" title={title}>
-      <AsyncContent result={result}>{() => null}</AsyncContent>
+      <AsyncStatus result={result} />
     </Screen>
   );
 }

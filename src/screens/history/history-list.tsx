@@ -1,23 +1,49 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getMonthKey } from '@/domain/calendar';
+import { groupBy } from '@/domain/collections';
 import type { EntryTableName } from '@/domain/tables';
+import { sortTimeline } from '@/domain/timeline/order';
 import type { Vehicle } from '@/domain/vehicle';
-import { readHistoryPage } from '@/logbook/read-history';
+import type { Formatter } from '@/i18n/formatter';
+import { readHistoryPage, type HistoryPage } from '@/logbook/read-history';
 import type { Sources } from '@/logbook/repository';
+import { useFormatter } from '@/state/settings';
 import { usePagedRead } from '@/state/use-read';
-import { AsyncContent } from '@/ui/async-content';
+import { AsyncStatus } from '@/ui/async-content';
+import { Badge } from '@/ui/badge';
+import { CardList, type ListSection } from '@/ui/card-list';
 import { EmptyState } from '@/ui/empty-state';
-import { Column } from '@/ui/layout';
-import { CONTENT_COLUMN, SPACE } from '@/ui/theme';
+import { ListRow } from '@/ui/list-row';
 
-import { HistoryItemView } from './history-item-view';
-import { buildHistoryItems, type HistoryItem } from './history-items';
 import { HISTORY_KINDS } from './history-kinds';
+
+interface HistoryItem<Name extends EntryTableName> {
+  id: string;
+  entry: Sources[Name];
+  isOutlier: boolean;
+}
+
+function groupByMonth<Name extends EntryTableName>(
+  table: Name,
+  pages: readonly HistoryPage<Sources[Name]>[],
+  formatter: Formatter,
+): ListSection<HistoryItem<Name>>[] {
+  const monthTotals = new Map(pages.flatMap((page) => [...page.monthTotals]));
+  const outlierIds = new Set(pages.flatMap((page) => [...page.outlierIds]));
+  const entries = sortTimeline(pages.flatMap((page) => page.entries)).reverse();
+  return [...groupBy(entries, (entry) => getMonthKey(entry.localDate))].map(([monthKey, monthEntries]) => {
+    const total = monthTotals.get(monthKey);
+    return {
+      title: formatter.formatMonth(monthKey),
+      detail: total === undefined ? undefined : HISTORY_KINDS[table].formatTotal?.(total, formatter),
+      items: monthEntries.map((entry) => ({ id: entry.id, entry, isOutlier: outlierIds.has(entry.id) })),
+    };
+  });
+}
 
 interface HistoryListProps<Name extends EntryTableName> {
   table: Name;
@@ -28,63 +54,48 @@ interface HistoryListProps<Name extends EntryTableName> {
   emptyAction?: ReactNode;
 }
 
-/** The one list of entries: paged, and grouped by month with totals. */
-export function HistoryList<Name extends EntryTableName>({
-  table,
-  vehicle,
-  searchText = '',
-  header,
-  emptyAction,
-}: HistoryListProps<Name>): ReactNode {
+function EmptyHistory({ table, searchText, emptyAction }: HistoryListProps<EntryTableName>): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const history = usePagedRead(readHistoryPage<Name>, { table, vehicleId: vehicle.id, searchText });
-  const pages = history.data?.pages;
-  const items = useMemo(() => buildHistoryItems(pages ?? []), [pages]);
-  const tableName: EntryTableName = table;
-
-  const renderItem = useCallback(
-    ({ item }: { item: HistoryItem<Sources[Name]> }) => (
-      <View style={styles.column}>
-        <HistoryItemView table={table} vehicle={vehicle} item={item} />
-      </View>
-    ),
-    [table, vehicle],
-  );
-
-  const emptyState =
-    searchText === '' ? (
-      <EmptyState
-        icon={HISTORY_KINDS[table].icon}
-        title={t(`history.${tableName}.emptyTitle`)}
-        message={t(`history.${tableName}.emptyMessage`)}
-      >
-        {emptyAction}
-      </EmptyState>
-    ) : (
-      <EmptyState icon={SearchX} title={t('history.noMatchTitle')} message={t('history.noMatchMessage')} />
-    );
-
+  if (searchText)
+    return <EmptyState icon={SearchX} title={t('history.noMatchTitle')} message={t('history.noMatchMessage')} />;
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      // By default the list keeps its visible rows in position, which would hide a new first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      onEndReachedThreshold={1}
-      onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
-      ListHeaderComponent={<Column style={styles.column}>{header}</Column>}
-      ListFooterComponent={
-        <View style={[styles.column, { paddingBottom: insets.bottom + SPACE.xl }]}>
-          <AsyncContent result={history}>{() => items.length === 0 && emptyState}</AsyncContent>
-        </View>
-      }
-    />
+    <EmptyState
+      icon={HISTORY_KINDS[table].icon}
+      title={t(`history.${table}.emptyTitle`)}
+      message={t(`history.${table}.emptyMessage`)}
+    >
+      {emptyAction}
+    </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ column: { ...CONTENT_COLUMN, paddingHorizontal: SPACE.lg } });
+/** A vehicle's entries of one kind: paged, and grouped by month with totals. */
+export function HistoryList<Name extends EntryTableName>(props: HistoryListProps<Name>): ReactNode {
+  const { table, vehicle, searchText = '', header } = props;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const history = usePagedRead(readHistoryPage<Name>, { table, vehicleId: vehicle.id, searchText });
+  const pages = history.data?.pages;
+  const sections = useMemo(() => groupByMonth(table, pages ?? [], formatter), [table, pages, formatter]);
+
+  const renderRow = useCallback(
+    ({ entry, isOutlier }: HistoryItem<Name>) => (
+      <ListRow {...HISTORY_KINDS[table].describeEntry(entry, { vehicle, formatter, t })}>
+        {isOutlier && <Badge label={t('history.oddOdometer')} icon={TriangleAlert} tone="warning" />}
+      </ListRow>
+    ),
+    [table, vehicle, formatter, t],
+  );
+
+  return (
+    <CardList
+      sections={sections}
+      renderRow={renderRow}
+      header={header}
+      footer={
+        history.isSuccess && sections.length === 0 ? <EmptyHistory {...props} /> : <AsyncStatus result={history} />
+      }
+      onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+    />
+  );
+}
