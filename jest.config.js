@@ -20,4 +20,23 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|ensure-string)/)'],
 };
 
-module.exports = { projects: [nodeProject], testTimeout: 120_000 };
+const ESM_PACKAGES = ['@exodus', '@shopify', 'd3-', 'ensure-string', 'internmap', 'lucide', 'victory-native'];
+
+function createPhoneProject(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/native/support/environment.js',
+    resolver: '<rootDir>/test/native/support/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('.pnpm', ESM_PACKAGES.join('|'))),
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  testTimeout: 180_000,
+};
