@@ -51,3 +51,15 @@ export function listDueDates(schedule: Schedule, today: LocalDate): LocalDate[] 
 export function advanceSchedule<Item extends Schedule>(schedule: Item, today: LocalDate): Item {
   return { ...schedule, nextIndex: schedule.nextIndex + listDueDates(schedule, today).length };
 }
+
+/**
+ * The schedule that follows a first expense on `startDate`. A new expense is followed by every occurrence since then.
+ * A stored one is followed only by future occurrences, because the payments since may be in the logbook already.
+ */
+export function startSchedule(
+  { isNewExpense, ...start }: Omit<Schedule, 'nextIndex'> & { isNewExpense: boolean },
+  today: LocalDate,
+): Schedule {
+  const schedule = { ...start, nextIndex: 1 };
+  return isNewExpense ? schedule : advanceSchedule(schedule, today);
+}

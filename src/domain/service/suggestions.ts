@@ -45,3 +45,26 @@ export function getTaskSuggestions(type: VehicleType, unit: DistanceUnit): TaskS
     repeatMonths: months,
   }));
 }
+
+interface SuggestionQuery {
+  type: VehicleType;
+  unit: DistanceUnit;
+  /** The titles of the vehicle's open tasks. */
+  taskTitles: readonly string[];
+  hasJobs: boolean;
+  getTitle(name: SuggestionName): string;
+}
+
+/** The suggestions not yet added. A vehicle with a job, or with a task that was not suggested, is offered none. */
+export function selectTaskSuggestions({
+  type,
+  unit,
+  taskTitles,
+  hasJobs,
+  getTitle,
+}: SuggestionQuery): TaskSuggestion[] {
+  const suggestions = getTaskSuggestions(type, unit);
+  const suggestedTitles = suggestions.map(({ name }) => getTitle(name));
+  if (hasJobs || taskTitles.some((title) => !suggestedTitles.includes(title))) return [];
+  return suggestions.filter(({ name }) => !taskTitles.includes(getTitle(name)));
+}

@@ -6,13 +6,14 @@ import type { ServiceTask } from './task';
 const DEFAULT_WARNING_KM = 100;
 export const DEFAULT_WARNING_DAYS = 14;
 const SHORT_INTERVAL_WARNING_FRACTION = 1 / 5;
+const MIN_DAYS_PER_MONTH = 28;
 
 /** Most urgent first. */
 export const URGENCIES = ['overdue', 'dueSoon', 'notDue'] as const;
 export type Urgency = (typeof URGENCIES)[number];
 
 /** What is left before one due value, in km or in days. `remaining` is negative once the value has passed. */
-interface Countdown {
+export interface Countdown {
   remaining: number;
   urgency: Urgency;
 }
@@ -29,6 +30,17 @@ export interface TaskStatus {
 export function getDefaultWarningKm(repeatKm: number | null): number {
   const isShortInterval = repeatKm !== null && compareKm(repeatKm, DEFAULT_WARNING_KM) <= 0;
   return isShortInterval ? repeatKm * SHORT_INTERVAL_WARNING_FRACTION : DEFAULT_WARNING_KM;
+}
+
+/** True when `warningKm` covers the whole interval, so that no completion would clear the warning. */
+export function isAlwaysDueByDistance({ warningKm, repeatKm }: Pick<ServiceTask, 'warningKm' | 'repeatKm'>): boolean {
+  return warningKm !== null && repeatKm !== null && compareKm(warningKm, repeatKm) >= 0;
+}
+
+/** As `isAlwaysDueByDistance`, for `warningDays`. */
+export function isAlwaysDueByDate(task: Pick<ServiceTask, 'warningDays' | 'repeatMonths'>): boolean {
+  const { warningDays, repeatMonths } = task;
+  return warningDays !== null && repeatMonths !== null && warningDays >= repeatMonths * MIN_DAYS_PER_MONTH;
 }
 
 function getDistanceCountdown(task: ServiceTask, { odometerKm }: ServicePoint): Countdown | null {

@@ -1,14 +1,14 @@
 import type { EntryInput } from '@/domain/entry';
 import { expenseSchema, NO_EXPENSE_LINKS, type Expense } from '@/domain/expense';
-import { advanceSchedule, recurrenceSchema, type Frequency } from '@/domain/recurrence';
+import { recurrenceSchema, startSchedule, type Frequency } from '@/domain/recurrence';
 
 import { resolveEntry } from '../entries';
 import { getToday, type Logbook } from '../logbook';
-import { findRow } from '../rows';
+import { findRow, getRow } from '../rows';
 import { putDueExpenses } from './book-due-expenses';
 
 export interface ExpenseInput extends EntryInput, Pick<Expense, 'category' | 'amount' | 'note'> {
-  /** Starts a recurrence with this expense as its first occurrence. Ignored when the expense already has one. */
+  /** Starts a recurrence from this expense. Ignored when the expense has one, or its vehicle is archived. */
   frequency: Frequency | null;
 }
 
@@ -21,15 +21,12 @@ export function saveExpense(logbook: Logbook, { frequency, ...input }: ExpenseIn
     const entry = await resolveEntry(writer, 'expenses', input, logbook.getNow());
     const recurrenceId = stored?.vehicleId === input.vehicleId ? stored.recurrenceId : null;
     const expense = expenseSchema.parse({ ...input, ...entry, ...NO_EXPENSE_LINKS, recurrenceId });
-    if (frequency === null || recurrenceId !== null) return writer.putRows('expenses', [expense]);
+    const { isArchived } = await getRow(writer, 'vehicles', input.vehicleId);
+    if (frequency === null || recurrenceId !== null || isArchived) return writer.putRows('expenses', [expense]);
 
-    const schedule = { frequency, startDate: expense.localDate, nextIndex: 1 };
-    const recurrence = recurrenceSchema.parse({
-      ...expense,
-      id: logbook.createId(),
-      // The payments that followed a stored expense may be in the logbook already.
-      ...(stored ? advanceSchedule(schedule, getToday(logbook)) : schedule),
-    });
+    const start = { frequency, startDate: expense.localDate, isNewExpense: stored === null };
+    const schedule = startSchedule(start, getToday(logbook));
+    const recurrence = recurrenceSchema.parse({ ...expense, ...schedule, id: logbook.createId() });
     await writer.putRows('recurrences', [recurrence]);
     await writer.putRows('expenses', [{ ...expense, recurrenceId: recurrence.id }]);
     await putDueExpenses(logbook, writer, [recurrence]);

@@ -6,7 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSettings } from '@/state/settings';
 import { useColors } from '@/ui/theme';
 
+import { useDueExpenses } from '../expense/use-due-expenses';
+
 export function RootLayout(): ReactNode {
+  useDueExpenses();
   const { isOnboarded } = useSettings();
   const colors = useColors();
   const isMotionReduced = useReducedMotion();

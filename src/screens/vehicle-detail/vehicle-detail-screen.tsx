@@ -14,7 +14,9 @@ import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { TextField } from '@/ui/text-field';
 
+import { ExpensePanel } from '../expense/expense-panel';
 import { HistoryList } from '../history/history-list';
+import { ServicePanel } from '../service/service-panel';
 import { openScreen } from '../shared/routes';
 import { VehicleMenu } from './vehicle-menu';
 import { VehicleOverview } from './vehicle-overview';
@@ -54,6 +56,8 @@ function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode 
         value={tab}
         onChange={setTab}
       />
+      {!isSearching && tab === 'jobs' && <ServicePanel vehicle={vehicle} />}
+      {!isSearching && tab === 'expenses' && <ExpensePanel vehicle={vehicle} />}
     </>
   );
   const actions = isSearching ? (

@@ -1,0 +1,1 @@
+export { RecurrenceScreen as default } from '@/screens/expense/recurrence-screen';

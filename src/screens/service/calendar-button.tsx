@@ -1,0 +1,68 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LocalDate } from '@/domain/calendar';
+import { getLocalDate } from '@/domain/moment';
+import { getPlannedDate, type TaskForecast } from '@/domain/service/forecast';
+import type { Vehicle } from '@/domain/vehicle';
+import type { CalendarEvent } from '@/formats/calendar';
+import { joinDetails } from '@/i18n/formatter';
+import { usePorts } from '@/state/ports';
+import { useFormatter } from '@/state/settings';
+import { Button } from '@/ui/button';
+import { useDialog } from '@/ui/dialog';
+import { showErrorToast } from '@/ui/toast';
+
+import { describeDueValues, describeEstimate, type TextContext } from './describe-task';
+
+interface CalendarButtonProps {
+  vehicle: Vehicle;
+  forecasts: readonly TaskForecast[];
+}
+
+function buildEvents(
+  { vehicle, forecasts }: CalendarButtonProps,
+  today: LocalDate,
+  context: TextContext,
+): CalendarEvent[] {
+  return forecasts.flatMap((forecast) => {
+    const { task } = forecast;
+    const date = getPlannedDate(forecast, today);
+    if (date === null) return [];
+    return {
+      id: task.id,
+      date,
+      title: context.t('service.calendarEvent', { task: task.title, vehicle: vehicle.name }),
+      description: joinDetails(describeDueValues(task, context), describeEstimate(forecast, context), task.note),
+    };
+  });
+}
+
+export function CalendarButton(props: CalendarButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { files, getNow } = usePorts();
+  const showDialog = useDialog();
+
+  async function shareCalendar(): Promise<void> {
+    const events = buildEvents(props, getLocalDate(getNow()), { t, formatter });
+    if (events.length === 0) {
+      const text = { title: t('service.noDatesTitle'), message: t('service.noDatesMessage') };
+      await showDialog({ ...text, actions: [], cancelLabel: t('common.close') });
+      return;
+    }
+    try {
+      const { buildCalendar } = await import('@/formats/calendar');
+      await files.shareFile({
+        baseName: t('service.calendarFileName', { vehicle: props.vehicle.name }),
+        extension: 'ics',
+        chunks: [buildCalendar(events, getNow())],
+      });
+    } catch {
+      showErrorToast(t('service.calendarFailed'), { label: t('common.retry'), onPress: shareCalendar });
+    }
+  }
+
+  return <Button label={t('service.addToCalendar')} icon={CalendarPlus} variant="plain" onPress={shareCalendar} />;
+}
