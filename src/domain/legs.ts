@@ -71,6 +71,11 @@ function sumLevelDrops({ first, charges }: ChargeInterval): number | null {
   return dropPct;
 }
 
+function hasAllLevels({ first, charges }: ChargeInterval): boolean {
+  const departures = [first, ...charges.slice(0, -1)];
+  return departures.every((charge) => charge.endPct !== null) && charges.every((charge) => charge.startPct !== null);
+}
+
 function hasDistance(leg: Leg): boolean {
   return compareKm(leg.distanceKm, 0) > 0;
 }
@@ -101,6 +106,7 @@ export function findBatteryLegs(
 /**
  * Legs whose energy is what was charged at their end. One leg says little, because a charge can be partial,
  * so a leg is omitted only when a full battery per charge could not have covered it.
+ * An interval whose levels are known is left to `findBatteryLegs`.
  */
 export function findPlugLegs(
   vehicle: Vehicle,
@@ -108,13 +114,15 @@ export function findPlugLegs(
   correctionInstants: readonly Instant[],
 ): Leg[] {
   const intervals = splitAtCorrections(charges, correctionInstants).flatMap(findIntervals);
-  const legs = intervals.map((interval) => ({
-    ...createLeg(
-      interval,
-      sumBy(interval.charges, (charge) => charge.energyKwh),
-    ),
-    availableWh: interval.charges.length * getUsableKwhAt(vehicle, interval.last.at) * WH_PER_KWH,
-  }));
+  const legs = intervals
+    .filter((interval) => !hasAllLevels(interval))
+    .map((interval) => ({
+      ...createLeg(
+        interval,
+        sumBy(interval.charges, (charge) => charge.energyKwh),
+      ),
+      availableWh: interval.charges.length * getUsableKwhAt(vehicle, interval.last.at) * WH_PER_KWH,
+    }));
   const minWhPerKm = getMinPlausibleWhPerKm(vehicle, legs);
   return legs.filter((leg) => leg.distanceKm * minWhPerKm <= leg.availableWh);
 }

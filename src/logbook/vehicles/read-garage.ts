@@ -1,7 +1,11 @@
+import type { LocalDate } from '@/domain/calendar';
+import { getRangeKm } from '@/domain/range/estimate';
+import { buildRangeModel, estimateRange } from '@/domain/range/model';
 import type { VehicleState } from '@/domain/timeline/state';
 import type { Vehicle } from '@/domain/vehicle';
 
-import type { Logbook } from '../logbook';
+import { getToday, type Logbook } from '../logbook';
+import { loadRangeHistory } from '../range/load-range-history';
 import type { Reader } from '../repository';
 import { loadVehicleState } from '../timeline/load-state';
 import { loadVehicles } from './read-vehicles';
@@ -9,6 +13,8 @@ import { loadVehicles } from './read-vehicles';
 export interface VehicleSummary {
   vehicle: Vehicle;
   state: VehicleState;
+  /** At the current battery level, in the owner's usual conditions. Null when there is no estimate. */
+  rangeKm: number | null;
 }
 
 export interface Garage {
@@ -16,8 +22,12 @@ export interface Garage {
   archivedCount: number;
 }
 
-export async function loadVehicleSummary(reader: Reader, vehicle: Vehicle): Promise<VehicleSummary> {
-  return { vehicle, state: await loadVehicleState(reader, vehicle.id) };
+export async function loadVehicleSummary(reader: Reader, vehicle: Vehicle, today: LocalDate): Promise<VehicleSummary> {
+  const state = await loadVehicleState(reader, vehicle.id);
+  const model = buildRangeModel(await loadRangeHistory(reader, vehicle), today);
+  const { headline } = estimateRange(model, model.usualConditions);
+  const rangeKm = headline === null || state.batteryPct === null ? null : getRangeKm(headline, state.batteryPct);
+  return { vehicle, state, rangeKm };
 }
 
 export function readGarage(logbook: Logbook): Promise<Garage> {
@@ -25,7 +35,9 @@ export function readGarage(logbook: Logbook): Promise<Garage> {
     const vehicles = await loadVehicles(reader);
     const activeVehicles = vehicles.filter((vehicle) => !vehicle.isArchived);
     return {
-      summaries: await Promise.all(activeVehicles.map((vehicle) => loadVehicleSummary(reader, vehicle))),
+      summaries: await Promise.all(
+        activeVehicles.map((vehicle) => loadVehicleSummary(reader, vehicle, getToday(logbook))),
+      ),
       archivedCount: vehicles.length - activeVehicles.length,
     };
   });

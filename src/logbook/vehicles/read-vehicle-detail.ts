@@ -21,7 +21,7 @@ export function readVehicleDetail(logbook: Logbook, vehicleId: string): Promise<
     const [charge] = await reader.listRows('charges', { where: { vehicleId }, limit: 1 });
     const usage = await loadUsage(reader, vehicle, getTrailingRange(getToday(logbook), RECENT_DAY_COUNT));
     return {
-      ...(await loadVehicleSummary(reader, vehicle)),
+      ...(await loadVehicleSummary(reader, vehicle, getToday(logbook))),
       recentEfficiency: usage.efficiency,
       isChargeOnly: ride === undefined && charge !== undefined,
     };
