@@ -1,4 +1,12 @@
-import { addDays, countDaysBetween, getTrailingRange, type DateRange, type LocalDate } from './calendar';
+import {
+  addDays,
+  convertFromEpochDay,
+  convertToEpochDay,
+  countDaysBetween,
+  getTrailingRange,
+  type DateRange,
+  type LocalDate,
+} from './calendar';
 
 const TRAILING_DAY_COUNTS = { days30: 30, days90: 90, days365: 365 };
 const MONTH_COUNTS = { month: 1, year: 12 };
@@ -21,11 +29,19 @@ export function isCalendarPeriod(period: Period): period is CalendarPeriod {
   return period.kind in MONTH_COUNTS;
 }
 
-/** The first day of the month or year that is `offset` units after `period`. */
-export function getCalendarStart({ kind, date }: CalendarPeriod, offset = 0): LocalDate {
+function getStartEpochDay({ kind, date }: CalendarPeriod, offset: number): number {
   const start = new Date(date);
   start.setUTCMonth((kind === 'year' ? 0 : start.getUTCMonth()) + offset * MONTH_COUNTS[kind], 1);
-  return start.toISOString().slice(0, 10);
+  return convertToEpochDay(start.toISOString());
+}
+
+/** The first day of the month or year that is `offset` units after `period`. */
+export function getCalendarStart(period: CalendarPeriod, offset = 0): LocalDate {
+  return convertFromEpochDay(getStartEpochDay(period, offset));
+}
+
+export function getCalendarRange(period: CalendarPeriod): DateRange {
+  return { from: getCalendarStart(period), to: convertFromEpochDay(getStartEpochDay(period, 1) - 1) };
 }
 
 export function countDays({ from, to }: DateRange): number {
@@ -34,7 +50,7 @@ export function countDays({ from, to }: DateRange): number {
 
 export function getPeriodRange(period: BoundedPeriod, today: LocalDate): DateRange {
   if (period.kind === 'custom') return period.range;
-  if (isCalendarPeriod(period)) return { from: getCalendarStart(period), to: addDays(getCalendarStart(period, 1), -1) };
+  if (isCalendarPeriod(period)) return getCalendarRange(period);
   return getTrailingRange(today, TRAILING_DAY_COUNTS[period.kind]);
 }
 

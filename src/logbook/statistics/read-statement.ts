@@ -1,0 +1,47 @@
+import type { DateRange } from '@/domain/calendar';
+import type { Period } from '@/domain/period';
+import { getLocationKey, summarizeLocations, type LocationSummary } from '@/domain/statistics/charge-groups';
+import { buildStatement, type Statement } from '@/domain/statistics/statement';
+import type { Vehicle } from '@/domain/vehicle';
+
+import { getToday, type Logbook } from '../logbook';
+import { getRow, loadSettings, matchRange } from '../rows';
+import { loadChargeGroups } from './read-charging-habits';
+import { resolveRange } from './resolve-range';
+
+export interface StatementQuery {
+  vehicleId: string;
+  period: Period;
+  /** Results of `getLocationKey`. Null includes every location. */
+  locationKeys: readonly string[] | null;
+}
+
+export interface VehicleStatement extends Statement {
+  vehicle: Vehicle;
+  range: DateRange;
+  /** Every location with a charge in `range`, included or not. */
+  locations: (LocationSummary & { isIncluded: boolean })[];
+}
+
+export function readStatement(
+  logbook: Logbook,
+  { vehicleId, period, locationKeys }: StatementQuery,
+): Promise<VehicleStatement> {
+  const isIncluded = (key: string): boolean => locationKeys?.includes(key) ?? true;
+  return logbook.runRead(async (reader) => {
+    const { currency } = await loadSettings(reader);
+    const vehicle = await getRow(reader, 'vehicles', vehicleId);
+    const range = await resolveRange(reader, period, [vehicleId], getToday(logbook));
+    const where = { vehicleId, localDate: matchRange(range) };
+    const locations = summarizeLocations(await loadChargeGroups(reader, where));
+    const charges = (await reader.listRows('charges', { where })).filter((charge) =>
+      isIncluded(getLocationKey(charge)),
+    );
+    return {
+      ...buildStatement(charges, currency),
+      vehicle,
+      range,
+      locations: locations.map((location) => ({ ...location, isIncluded: isIncluded(location.key) })),
+    };
+  });
+}

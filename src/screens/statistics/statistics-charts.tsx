@@ -1,0 +1,59 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PeriodStatistics } from '@/domain/statistics/statistics';
+import { Divider } from '@/ui/card';
+import { ChipGroup } from '@/ui/chip-group';
+
+import { ChartCard } from '../charts/chart-card';
+import { useFormEnvironment } from '../form/use-zod-form';
+import { getVehicleOptions } from '../shared/options';
+import { describeCharts, type EfficiencyChart } from './content/describe-charts';
+import { describeCostPerDistance } from './content/describe-totals';
+import { StatGrid } from './figure-views';
+
+/** Shows one vehicle at a time, because an e-bike's trend is a flat line on a car's axis. */
+function EfficiencyCard({
+  charts,
+  hasVehicleChoice,
+}: {
+  charts: EfficiencyChart[];
+  hasVehicleChoice: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [vehicleId, setVehicleId] = useState<string | null>(null);
+  const selected = charts.find(({ vehicle }) => vehicle.id === vehicleId) ?? charts[0];
+  return (
+    <ChartCard
+      chart={selected?.chart ?? { kind: 'line', title: t('statistics.efficiency'), points: [] }}
+      emptyMessage={t('statistics.empty.efficiency')}
+    >
+      {hasVehicleChoice && (
+        <ChipGroup
+          label={t('statistics.efficiencyOf')}
+          options={getVehicleOptions(charts.map(({ vehicle }) => vehicle))}
+          value={selected?.vehicle.id ?? null}
+          onChange={setVehicleId}
+        />
+      )}
+    </ChartCard>
+  );
+}
+
+export function StatisticsCharts({ statistics }: { statistics: PeriodStatistics }): ReactNode {
+  const context = useFormEnvironment();
+  const { t } = context;
+  const charts = useMemo(() => describeCharts(statistics, context), [statistics, context]);
+  return (
+    <>
+      <ChartCard chart={charts.distance} emptyMessage={t('statistics.empty.distance')} />
+      <EfficiencyCard charts={charts.efficiency} hasVehicleChoice={statistics.vehicles.length > 1} />
+      <ChartCard chart={charts.energyCharged} emptyMessage={t('statistics.empty.energyCharged')} />
+      <ChartCard chart={charts.costByCategory} emptyMessage={t('statistics.empty.costByCategory')} />
+      <ChartCard chart={charts.costPerDistance} emptyMessage={t('statistics.empty.costPerDistance')}>
+        <Divider />
+        <StatGrid figures={describeCostPerDistance(statistics.totals, context)} />
+      </ChartCard>
+    </>
+  );
+}
