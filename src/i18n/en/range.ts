@@ -52,3 +52,36 @@ export const range = {
   simpleFromMedian: 'The median of up to 10 of your latest rides, with fixed factors and the battery’s health.',
   simpleFromRated: 'The rated range, with fixed factors and the battery’s health.',
 } as const;
+
+export const battery = {
+  enteredHealth: 'Health, as you entered it',
+  cycles: 'Equivalent full cycles',
+  usableWhenNew: 'Usable capacity when new',
+  sinceReplacement: 'These figures are for the battery that was fitted on {{date}}.',
+  observed: 'Observed capacity',
+  observedDetail:
+    'Observed capacity is the metered energy of a charge from empty to full, so it includes charging losses. Home and public chargers lose different amounts, and are kept apart. The shaded band is the uncertainty.',
+  sources: { home: 'Home charges', public: 'Public charges', unknown: 'Charges not marked home or public' },
+  currentCapacity: 'now {{capacity}}',
+  chartEmpty: 'The chart appears once these charges add up to 40% of the battery in one month.',
+  emptyTitle: 'No observed capacity yet',
+  emptyMessage:
+    'Log three charges with both battery levels and the kWh from a meter or a receipt. Large charges tell the most.',
+  fade: 'Faded by about {{fade}}',
+  fadeDetail: 'Against your charges from around {{month}}, give or take {{margin}}.',
+  noFade: 'No clear trend',
+  noFadeDetail: 'Fade shows here once it stands out from the scatter of your charges, over three months or more.',
+  healthTitle: 'Your charges point to a health of {{health}}',
+  healthMessage: 'If health was {{earlyHealth}} at your early charges, a fade of {{fade}} makes it {{health}} now.',
+  setHealth: 'Set health to {{health}}',
+  lossTitle: 'Your charges show a charging loss of about {{loss}}',
+  lossMessage:
+    'The meter counts more than the battery holds. With the loss set, new charges that you log without kWh get a truer energy and cost.',
+  setLoss: 'Set charging loss to {{loss}}',
+  hintTitle: 'Observed capacity (includes charging losses)',
+  hintValues: {
+    home: 'About {{capacity}} at home',
+    public: 'About {{capacity}} at public chargers',
+    unknown: 'About {{capacity}}',
+  },
+} as const;

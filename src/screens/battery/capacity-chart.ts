@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import type { Capacity } from '@/domain/battery/capacity';
+import type { CapacityTrend } from '@/domain/battery/trend';
+import { convertToEpochDay, getMonthKey } from '@/domain/calendar';
+import type { Chart } from '@/formats/chart/chart';
+import type { Formatter } from '@/i18n/formatter';
+
+/** Three significant figures, from an e-bike's battery to a car's. */
+function getDigitCount(capacityKwh: number): number {
+  if (capacityKwh < 1) return 3;
+  return capacityKwh < 10 ? 2 : 1;
+}
+
+export function formatCapacity({ formatNumber }: Formatter, capacityKwh: number): string {
+  return `${formatNumber(capacityKwh, getDigitCount(capacityKwh))} kWh`;
+}
+
+function formatCapacityWithMargin({ formatNumber }: Formatter, { capacityKwh, marginKwh }: Capacity): string {
+  const digitCount = getDigitCount(capacityKwh);
+  return `${formatNumber(capacityKwh, digitCount)} ± ${formatNumber(marginKwh, digitCount)} kWh`;
+}
+
+export function buildCapacityChart(
+  { source, current, points }: CapacityTrend,
+  t: TFunction,
+  formatter: Formatter,
+): Chart {
+  return {
+    kind: 'line',
+    title: t(`battery.sources.${source}`),
+    detail: t('battery.currentCapacity', { capacity: formatCapacityWithMargin(formatter, current) }),
+    points: points.map((point) => ({
+      label: formatter.formatMonth(getMonthKey(point.localDate)),
+      axisLabel: formatter.formatDate(point.localDate, { month: 'short', year: '2-digit' }),
+      value: point.capacityKwh,
+      valueLabel: formatCapacityWithMargin(formatter, point),
+      position: convertToEpochDay(point.localDate),
+      band: { low: point.capacityKwh - point.marginKwh, high: point.capacityKwh + point.marginKwh },
+    })),
+  };
+}
