@@ -1,12 +1,14 @@
 import type { LocalDate } from '@/domain/calendar';
 import { getRangeKm } from '@/domain/range/estimate';
 import { buildRangeModel, estimateRange } from '@/domain/range/model';
+import type { TaskStatus } from '@/domain/service/urgency';
 import type { VehicleState } from '@/domain/timeline/state';
 import type { Vehicle } from '@/domain/vehicle';
 
 import { getToday, type Logbook } from '../logbook';
 import { loadRangeHistory } from '../range/load-range-history';
 import type { Reader } from '../repository';
+import { loadDueTasks } from '../service/load-task-statuses';
 import { loadVehicleState } from '../timeline/load-state';
 import { loadVehicles } from './read-vehicles';
 
@@ -15,6 +17,7 @@ export interface VehicleSummary {
   state: VehicleState;
   /** At the current battery level, in the owner's usual conditions. Null when there is no estimate. */
   rangeKm: number | null;
+  dueTasks: TaskStatus[];
 }
 
 export interface Garage {
@@ -27,7 +30,8 @@ export async function loadVehicleSummary(reader: Reader, vehicle: Vehicle, today
   const model = buildRangeModel(await loadRangeHistory(reader, vehicle), today);
   const { headline } = estimateRange(model, model.usualConditions);
   const rangeKm = headline === null || state.batteryPct === null ? null : getRangeKm(headline, state.batteryPct);
-  return { vehicle, state, rangeKm };
+  const dueTasks = await loadDueTasks(reader, vehicle, { localDate: today, odometerKm: state.odometerKm });
+  return { vehicle, state, rangeKm, dueTasks };
 }
 
 export function readGarage(logbook: Logbook): Promise<Garage> {

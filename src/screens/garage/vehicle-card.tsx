@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { joinDetails } from '@/i18n/formatter';
 import type { VehicleSummary } from '@/logbook/vehicles/read-garage';
@@ -10,6 +11,7 @@ import { Column, Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
+import { UrgencyBadge } from '../service/urgency-badge';
 import { BatterySummary } from '../shared/battery-summary';
 import { LogButtons } from '../shared/log-buttons';
 import { openScreen } from '../shared/routes';
@@ -18,14 +20,14 @@ import { VEHICLE_ICONS } from '../shared/vehicle-icons';
 export function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { vehicle, state } = summary;
+  const { vehicle, state, dueTasks } = summary;
   return (
     <Card aria-label={vehicle.name}>
       <Touchable onPress={() => openScreen('/vehicle', { vehicleId: vehicle.id })}>
         <Column gap="xs">
-          <Row gap="md">
+          <Row gap="md" wraps>
             <IconTile icon={VEHICLE_ICONS[vehicle.type]} />
-            <Column gap="none" fills>
+            <Column gap="none" style={styles.name}>
               <Text variant="subheading">{vehicle.name}</Text>
               <Caption>
                 {joinDetails(
@@ -34,6 +36,12 @@ export function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode
                 )}
               </Caption>
             </Column>
+            {dueTasks.length > 0 && (
+              <UrgencyBadge
+                label={t('service.dueCount', { count: dueTasks.length })}
+                isOverdue={dueTasks.some((status) => status.urgency === 'overdue')}
+              />
+            )}
           </Row>
           <BatterySummary summary={summary} />
         </Column>
@@ -44,3 +52,6 @@ export function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode
     </Card>
   );
 }
+
+// The badge moves to its own line when it would leave the name less than flexBasis.
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

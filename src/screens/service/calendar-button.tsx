@@ -10,9 +10,9 @@ import type { CalendarEvent } from '@/formats/calendar';
 import { joinDetails } from '@/i18n/formatter';
 import { usePorts } from '@/state/ports';
 import { useFormatter } from '@/state/settings';
+import { useExport } from '@/state/use-export';
 import { Button } from '@/ui/button';
 import { useDialog } from '@/ui/dialog';
-import { showErrorToast } from '@/ui/toast';
 
 import { describeDueValues, describeEstimate, type TextContext } from './describe-task';
 
@@ -42,7 +42,8 @@ function buildEvents(
 export function CalendarButton(props: CalendarButtonProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { files, getNow } = usePorts();
+  const { getNow } = usePorts();
+  const { exportFile } = useExport();
   const showDialog = useDialog();
 
   async function shareCalendar(): Promise<void> {
@@ -52,16 +53,11 @@ export function CalendarButton(props: CalendarButtonProps): ReactNode {
       await showDialog({ ...text, actions: [], cancelLabel: t('common.close') });
       return;
     }
-    try {
+    await exportFile(async () => {
       const { buildCalendar } = await import('@/formats/calendar');
-      await files.shareFile({
-        baseName: t('service.calendarFileName', { vehicle: props.vehicle.name }),
-        extension: 'ics',
-        chunks: [buildCalendar(events, getNow())],
-      });
-    } catch {
-      showErrorToast(t('service.calendarFailed'), { label: t('common.retry'), onPress: shareCalendar });
-    }
+      const baseName = t('service.calendarFileName', { vehicle: props.vehicle.name });
+      return { baseName, extension: 'ics', chunks: [buildCalendar(events, getNow())] };
+    });
   }
 
   return <Button label={t('service.addToCalendar')} icon={CalendarPlus} variant="plain" onPress={shareCalendar} />;
