@@ -22,7 +22,7 @@ test.describe('an e-bike added today at 1,200 km', () => {
   });
 
   test('offers to move later rides up when a missed ride is added', async ({ app }) => {
-    await app.logRide({ Date: '2026-06-08', 'Start odometer': '1200', Distance: '20' });
+    await app.logRide({ 'Start odometer': '1200', Distance: '20', Date: '2026-06-08' });
     await app.logRide({ Date: '2026-06-10', Distance: '20' });
     await app.tapButton('Log ride');
     await app.fillForm({ Distance: '15', Date: '2026-06-09' });

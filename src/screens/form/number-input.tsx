@@ -28,7 +28,8 @@ export function NumberInput<Values extends FieldValues, Output>({
 
   function showParsedValue(): void {
     const value = formatter.parseInput(text, kind);
-    if (!Number.isNaN(value)) field.onChange(formatter.formatInput(value, kind));
+    const parsedText = Number.isNaN(value) ? text : formatter.formatInput(value, kind);
+    if (parsedText !== text) field.onChange(parsedText);
   }
 
   function toggleSign(): void {

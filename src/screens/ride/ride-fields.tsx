@@ -5,45 +5,22 @@ import type { Moment } from '@/domain/moment';
 import type { RideContext } from '@/logbook/rides/read-ride-context';
 import { useFormatter } from '@/state/settings';
 import { Disclosure } from '@/ui/disclosure';
-import { Grid } from '@/ui/layout';
 
 import { BatteryGrid, BatteryInput } from '../form/battery-input';
 import { ChoiceInput, SwitchInput } from '../form/choice-inputs';
 import { MomentInput } from '../form/date-time-inputs';
-import { NumberInput, OdometerInput } from '../form/number-input';
+import { NumberInput } from '../form/number-input';
 import { NoteInput } from '../form/text-input';
 import type { Form } from '../form/use-zod-form';
 import { getModeOptions, getTemperatureOptions, getTerrainOptions } from '../shared/options';
+import { OdometerFields } from './odometer-fields';
 import type { RideOutput, RideValues } from './ride-schema';
-import { useLinkedDistance } from './use-linked-distance';
 
 interface RideFieldsProps {
   form: Form<RideValues, RideOutput>;
   context: RideContext;
   isAfterFullCharge: boolean;
   onMomentChange(moment: Moment | null): void;
-}
-
-function OdometerFields({ form }: Pick<RideFieldsProps, 'form'>): ReactNode {
-  const { t } = useTranslation();
-  const { control, setValue, getValues } = form;
-  useLinkedDistance(form);
-  return (
-    <Grid>
-      <OdometerInput
-        control={control}
-        name="startOdometerKm"
-        label={t('ride.startOdometer')}
-        onChangeText={() => setValue('leadingField', getValues('leadingField') ?? 'distanceKm')}
-      />
-      <OdometerInput
-        control={control}
-        name="endOdometerKm"
-        label={t('ride.endOdometer')}
-        onChangeText={() => setValue('leadingField', 'endOdometerKm')}
-      />
-    </Grid>
-  );
 }
 
 export function RideFields({ form, context, isAfterFullCharge, onMomentChange }: RideFieldsProps): ReactNode {

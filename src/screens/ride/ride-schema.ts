@@ -9,6 +9,7 @@ import type { Formatter } from '@/i18n/formatter';
 import type { RideContext } from '@/logbook/rides/read-ride-context';
 
 import { createFieldSchemas, rejectField, type FormEnvironment } from '../form/field-schemas';
+import { getEndOdometerText } from './linked-distance';
 
 export interface RideValues extends RideConditions, Record<Exclude<keyof RideFacts, keyof RideConditions>, string> {
   moment: Moment | null;
@@ -36,13 +37,17 @@ function getPrefilledFacts({ priorState, lastRide, repeatedRide }: RideContext):
 export function getInitialRideValues(context: RideContext, formatter: Formatter): RideValues {
   const { stored, repeatedRide } = context;
   const facts = stored ? getRideFacts(stored) : getPrefilledFacts(context);
+  const distanceText = formatter.formatDistanceInput((stored ?? repeatedRide)?.distanceKm ?? null, 'general');
+  const startText = formatter.formatDistanceInput(facts.startOdometerKm);
   return {
     ...rideConditionsSchema.parse(facts),
     moment: null,
     leadingField: stored ? null : 'distanceKm',
-    distanceKm: formatter.formatDistanceInput((stored ?? repeatedRide)?.distanceKm ?? null, 'general'),
-    startOdometerKm: formatter.formatDistanceInput(facts.startOdometerKm),
-    endOdometerKm: formatter.formatDistanceInput(facts.endOdometerKm),
+    distanceKm: distanceText,
+    startOdometerKm: startText,
+    endOdometerKm: stored
+      ? formatter.formatDistanceInput(stored.endOdometerKm)
+      : getEndOdometerText(startText, distanceText, formatter),
     startPct: formatter.formatInput(facts.startPct),
     endPct: formatter.formatInput(facts.endPct),
     measuredWh: formatter.formatInput(facts.measuredWh),
