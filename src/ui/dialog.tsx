@@ -11,6 +11,8 @@ import { useRequiredContext } from './use-required-context';
 interface DialogOptions<Value> {
   title: string;
   message?: string;
+  /** Shown between the message and the actions. */
+  content?: ReactNode;
   actions: readonly { value: Value; label: string; variant?: ButtonVariant }[];
   cancelLabel?: string;
 }
@@ -27,6 +29,7 @@ export function useDialog(): ShowDialog {
 function Dialog<Value>({
   title,
   message,
+  content,
   actions,
   cancelLabel,
   onClose,
@@ -35,6 +38,7 @@ function Dialog<Value>({
   return (
     <Sheet title={title} onClose={() => onClose(null)}>
       {message !== undefined && <Text color="muted">{message}</Text>}
+      {content}
       <Column gap="sm">
         {actions.map(({ value, label, variant }, index) => (
           <Button
