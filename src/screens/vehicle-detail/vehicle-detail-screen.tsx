@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { TextField } from '@/ui/text-field';
 
+import { ObservedCapacityHint } from '../battery/observed-capacity-hint';
 import { ExpensePanel } from '../expense/expense-panel';
 import { HistoryList } from '../history/history-list';
 import { ServicePanel } from '../service/service-panel';
@@ -56,6 +57,7 @@ function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode 
         value={tab}
         onChange={setTab}
       />
+      {!isSearching && tab === 'charges' && <ObservedCapacityHint vehicle={vehicle} />}
       {!isSearching && tab === 'jobs' && <ServicePanel vehicle={vehicle} />}
       {!isSearching && tab === 'expenses' && <ExpensePanel vehicle={vehicle} />}
     </>
