@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
+const NETWORK_METHODS = ['downloadFileAsync', 'createDownloadTask', 'createUploadTask', 'upload', 'openURL'];
+const NETWORK_MODULES = ['expo/fetch', 'expo-file-system/legacy'];
 const NETWORK_MESSAGE = 'The app makes no network requests.';
 
 module.exports = defineConfig([
@@ -33,6 +35,11 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE }))],
+      'no-restricted-properties': [
+        'error',
+        ...[...NETWORK_GLOBALS, ...NETWORK_METHODS].map((property) => ({ property, message: NETWORK_MESSAGE })),
+      ],
+      'no-restricted-imports': ['error', ...NETWORK_MODULES.map((name) => ({ name, message: NETWORK_MESSAGE }))],
     },
   },
 ]);

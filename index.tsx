@@ -1,3 +1,5 @@
+import '@/device/polyfills';
+
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';

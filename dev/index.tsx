@@ -7,6 +7,7 @@ import { Root } from '@/root';
 import { createDatabasePort } from '@/sqlite/database-port';
 import type { Ports } from '@/state/ports';
 
+import { installBackButton } from './back-button';
 import { SampleBar } from './sample/sample-bar';
 import { SingleTab } from './single-tab';
 import { loadChartEngine } from './stand-ins/chart-engine';
@@ -37,4 +38,5 @@ function Preview(): ReactNode {
   );
 }
 
+installBackButton();
 registerRootComponent(Preview);

@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { buildFileName, FILE_TYPES, type FileExtension } from '@/formats/file-types';
-import type { FilesPort } from '@/logbook/ports';
+import type { FilesPort, OutgoingFile } from '@/logbook/ports';
 
 const PAPER_SIZES_PT = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 // iOS ignores the margins of a CSS @page rule.
@@ -22,6 +22,22 @@ function prepareExportFile(baseName: string, extension: FileExtension): File {
   return file;
 }
 
+/** Through a handle, because on a full disk `file.write` with `append` crashes on iOS and can stop short on Android. */
+async function writeChunks(file: File, chunks: OutgoingFile['chunks']): Promise<void> {
+  file.create();
+  const handle = file.open();
+  try {
+    for (const chunk of chunks) {
+      handle.writeBytes(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk);
+      // writeBytes is synchronous, so the screen updates only between chunks.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+/** Resolves when the sheet closes, whether or not the owner chose a destination. */
 function openShareSheet(file: File, extension: FileExtension): Promise<void> {
   const { mimeType, uti } = FILE_TYPES[extension];
   return shareAsync(file.uri, { mimeType, UTI: uti });
@@ -30,6 +46,7 @@ function openShareSheet(file: File, extension: FileExtension): Promise<void> {
 export const deviceFiles: FilesPort = {
   async pickFile() {
     // No type filter: Android providers report unreliable MIME types for CSV and JSON.
+    // The copy turns a content URI, whose size a provider may not report, into a plain file.
     const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
@@ -38,8 +55,7 @@ export const deviceFiles: FilesPort = {
 
   async shareFile({ baseName, extension, chunks }) {
     const file = prepareExportFile(baseName, extension);
-    file.create();
-    for (const chunk of chunks) file.write(chunk, { append: true });
+    await writeChunks(file, chunks);
     await openShareSheet(file, extension);
   },
 

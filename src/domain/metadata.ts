@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { instantSchema } from './moment';
+import { countDaysBetween } from './calendar';
+import { getLocalDate, instantSchema, type Instant } from './moment';
 
 /** Restores alternate between two slots, so one that fails cannot overwrite the copy made by the previous one. */
 const safetyCopySchema = z.object({ slot: z.enum(['a', 'b']), createdAt: instantSchema });
@@ -29,3 +30,12 @@ export const DEFAULT_METADATA: Metadata = {
   reminderDismissedAt: null,
   safetyCopy: null,
 };
+
+const REMINDER_DELAY_DAYS = 30;
+
+/** Dismissing the reminder starts its delay again. */
+export function isBackupReminderDue({ unbackedSince, reminderDismissedAt }: Metadata, now: Instant): boolean {
+  if (unbackedSince === null) return false;
+  const delayStart = Math.max(unbackedSince, reminderDismissedAt ?? unbackedSince);
+  return countDaysBetween(getLocalDate(delayStart), getLocalDate(now)) >= REMINDER_DELAY_DAYS;
+}

@@ -135,6 +135,16 @@ export function buildAggregate<Row>(
 }
 
 /**
+ * Replaces NUL and unpaired surrogates, which JSON.stringify escapes, with U+FFFD. Text that holds either would be
+ * read back with another length, and could then fail its schema when a backup is restored.
+ */
+function serializeRows(rows: unknown[][]): string {
+  return JSON.stringify(rows).replace(/\\(?:\\|u0000|ud[89a-f]..)/g, (escape) =>
+    escape === '\\\\' ? escape : '\uFFFD',
+  );
+}
+
+/**
  * Passes all `rows` as one JSON parameter, because each statement costs a round trip to the native thread.
  * It is an upsert: INSERT OR REPLACE would delete the old row first, and cascade to its children.
  */
@@ -146,7 +156,7 @@ export function buildUpsert(table: TableName, rows: readonly Record<string, unkn
   return createFragment(
     `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
-    JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
+    serializeRows(rows.map((row) => columns.map((column) => row[column]))),
   );
 }
 

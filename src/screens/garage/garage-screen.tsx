@@ -13,6 +13,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScrollContent } from '@/ui/screen';
 import { CONTROL_HEIGHT, SPACE } from '@/ui/theme';
 
+import { BackupReminder } from '../backup/backup-reminder';
 import { openScreen } from '../shared/routes';
 import { VehicleCard } from './vehicle-card';
 
@@ -22,6 +23,7 @@ function GarageContent({ garage: { summaries, archivedCount } }: { garage: Garag
   return (
     <>
       <ScrollContent extraBottomPadding={CONTROL_HEIGHT + SPACE.lg}>
+        <BackupReminder />
         {summaries.length === 0 && (
           <EmptyState icon={Warehouse} title={t('garage.emptyTitle')} message={t('garage.emptyMessage')}>
             {addButton}

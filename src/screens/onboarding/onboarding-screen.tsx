@@ -19,6 +19,7 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Caption, Text } from '@/ui/text';
 
+import { useRestoreLogbook } from '../backup/use-restore-logbook';
 import { ChoiceInput } from '../form/choice-inputs';
 import { useZodForm } from '../form/use-zod-form';
 import { createCurrencySchema, CurrencyInput } from '../shared/currency-input';
@@ -34,6 +35,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { locale } = usePorts();
   const runWrite = useWrite();
+  const { restoreFile } = useRestoreLogbook();
   const { control, handleSubmit } = useZodForm(
     z.object({ distanceUnit: z.enum(DISTANCE_UNITS), currency: createCurrencySchema(t) }),
     {
@@ -46,9 +48,15 @@ export function OnboardingScreen(): ReactNode {
     await runWrite(updateSettings, { ...values, isOnboarded: true });
   }
 
+  const footer = (
+    <Column gap="xs">
+      <Button label={t('onboarding.start')} onPress={handleSubmit(finishOnboarding)} />
+      <Button label={t('restore.action')} variant="plain" onPress={restoreFile} />
+    </Column>
+  );
   return (
     <Screen kind="tab" title={t('common.appName')}>
-      <FormBody footer={<Button label={t('onboarding.start')} onPress={handleSubmit(finishOnboarding)} />}>
+      <FormBody footer={footer}>
         <Card>
           {FEATURES.map(({ name, icon }) => (
             <Row key={name} gap="md" align="flex-start">

@@ -1,41 +1,43 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import type { Logbook } from '@/logbook/logbook';
 import { readSettings } from '@/logbook/settings';
 import { LogbookContext } from '@/state/logbook';
 import { usePorts } from '@/state/ports';
 import { createQueryKey, refreshReads } from '@/state/query-client';
 import { SettingsProvider } from '@/state/settings';
-import { AsyncContent } from '@/ui/async-content';
 import { DialogProvider } from '@/ui/dialog';
 import { useAreFontsReady } from '@/ui/fonts';
 import { ProgressProvider } from '@/ui/progress';
 import { ToastHost } from '@/ui/toast';
 
-/** Opens the logbook behind the splash screen, and renders `children` once it is ready. */
+import { openLogbook } from './open-logbook';
+import { RecoveryScreen } from './recovery-screen';
+
+/** Opens the logbook behind the splash screen. Renders `children` once it is ready, or else the recovery screen. */
 export function LogbookGate({ children }: { children: ReactNode }): ReactNode {
-  const { database, getNow, createId, hideSplashScreen } = usePorts();
+  const ports = usePorts();
   const queryClient = useQueryClient();
   const areFontsReady = useAreFontsReady();
-  const logbookResult = useQuery({
-    queryKey: createQueryKey('snapshot', database, []),
-    queryFn: async (): Promise<Logbook> => ({ ...(await database.openRepository()), getNow, createId }),
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [damage, setDamage] = useState<Error | null>(null);
+  const { data: logbook, error: openError } = useQuery({
+    queryKey: createQueryKey('snapshot', openLogbook, [attemptCount]),
+    queryFn: () => openLogbook(ports, setDamage),
   });
-  const logbook = logbookResult.data;
-  const settingsResult = useQuery({
-    queryKey: createQueryKey('live', readSettings, []),
+  const { data: settings, error: settingsError } = useQuery({
+    queryKey: createQueryKey('live', readSettings, [attemptCount]),
     queryFn: logbook ? () => readSettings(logbook) : skipToken,
   });
-  const settings = settingsResult.data;
-  const failedResult = [logbookResult, settingsResult].find((result) => result.isError);
-  const isReady = areFontsReady && (settings !== undefined || failedResult !== undefined);
+  // A failed refresh of the settings keeps the last ones, so that an open form survives it.
+  const failure = damage ?? openError ?? (settings ? null : settingsError);
+  const isReady = areFontsReady && (settings !== undefined || failure !== null);
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady, hideSplashScreen]);
+    if (isReady) ports.hideSplashScreen();
+  }, [isReady, ports]);
 
   // Periods and due dates depend on today's date, which can change while the app is in the background.
   useEffect(() => {
@@ -46,17 +48,21 @@ export function LogbookGate({ children }: { children: ReactNode }): ReactNode {
     return () => subscription.remove();
   }, [queryClient]);
 
-  if (!isReady) return null;
+  function reopenLogbook(): void {
+    setDamage(null);
+    setAttemptCount((count) => count + 1);
+  }
+
+  function renderContent(): ReactNode {
+    if (!isReady) return null;
+    if (failure) return <RecoveryScreen error={failure} onReopen={reopenLogbook} />;
+    return logbook && <LogbookContext value={logbook}>{children}</LogbookContext>;
+  }
+
   return (
     <SettingsProvider settings={settings ?? DEFAULT_SETTINGS}>
       <DialogProvider>
-        <ProgressProvider>
-          {logbook && settings ? (
-            <LogbookContext value={logbook}>{children}</LogbookContext>
-          ) : (
-            failedResult && <AsyncContent<unknown> result={failedResult}>{() => null}</AsyncContent>
-          )}
-        </ProgressProvider>
+        <ProgressProvider>{renderContent()}</ProgressProvider>
       </DialogProvider>
       <ToastHost />
     </SettingsProvider>
