@@ -1,3 +1,4 @@
+const DYNAMIC_IMPORT_PLUGIN = '@babel/plugin-transform-dynamic-import';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 // The pure suites skip the React Native presets, whose start-up takes many seconds.
@@ -13,7 +14,11 @@ const nodeProject = {
       {
         configFile: false,
         presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-export-namespace-from', '@babel/plugin-transform-modules-commonjs'],
+        plugins: [
+          DYNAMIC_IMPORT_PLUGIN,
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
       },
     ],
   },
@@ -24,6 +29,8 @@ const ESM_PACKAGES = ['@exodus', '@shopify', 'd3-', 'ensure-string', 'internmap'
 
 function createPhoneProject(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+  const babelTransform = [babelJest, { ...babelOptions, plugins: [DYNAMIC_IMPORT_PLUGIN] }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -31,7 +38,7 @@ function createPhoneProject(platform) {
     testEnvironment: '<rootDir>/test/native/support/environment.js',
     resolver: '<rootDir>/test/native/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('.pnpm', ESM_PACKAGES.join('|'))),
   };
 }

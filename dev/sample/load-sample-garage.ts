@@ -4,6 +4,7 @@ import { getToday, type Logbook } from '@/logbook/logbook';
 import { updateSettings } from '@/logbook/settings';
 import { addVehicle } from '@/logbook/vehicles/add-vehicle';
 
+import { addUpkeep } from './add-upkeep';
 import { SAMPLE_PROFILES } from './profiles';
 import { SAMPLE_DAY_COUNT, simulateYear } from './simulate-year';
 
@@ -24,7 +25,8 @@ export function loadSampleGarage(outerLogbook: Logbook): Promise<void> {
         { ...profile.vehicle, id },
         { odometerKm: profile.odometerKm, batteryPct: profile.chargeToPct },
       );
-      await simulateYear(logbook, id, profile);
+      const dailyOdometersKm = await simulateYear(logbook, id, profile);
+      await addUpkeep(logbook, { id, type: profile.vehicle.type }, dailyOdometersKm);
     }
   });
 }

@@ -10,6 +10,7 @@ import { MenuRow } from '@/ui/menu-row';
 import { Screen, ScrollContent } from '@/ui/screen';
 import { Caption } from '@/ui/text';
 
+import { BackupCard } from '../backup/backup-card';
 import { openScreen } from '../shared/routes';
 import { PreferencesCard } from './preferences-card';
 
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => openScreen('/locations')}
           />
         </Card>
+        <BackupCard />
         <Caption align="center">{t('settings.privacy')}</Caption>
       </ScrollContent>
     </Screen>
