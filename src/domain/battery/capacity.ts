@@ -31,6 +31,8 @@ export interface Capacity {
   capacityKwh: number;
   /** Half the width of the 95% confidence interval. */
   marginKwh: number;
+  /** The weighted standard deviation of single samples, relative to `capacityKwh`. */
+  scatterPct: number;
   chargeCount: number;
   /** The weighted mean date of the charges. */
   localDate: LocalDate;
@@ -40,6 +42,8 @@ export const MIN_METERED_CHARGE_COUNT = 3;
 
 /** Charging losses vary with power and temperature. */
 const CHARGE_DEVIATION = 0.02;
+/** Charges that are close in time share their season and their chargers, so this error does not average out. */
+const SHARED_DEVIATION = 0.008;
 /** The error of the vehicle's own level estimate, before its display rounds it. */
 const LEVEL_DEVIATION_PCT = 1;
 /** The expected scatter has the weight of this many samples against the observed scatter. */
@@ -47,7 +51,7 @@ const SCATTER_PRIOR_SAMPLE_COUNT = 2;
 const MARGIN_Z_SCORE = 2;
 /** A sample further than this from the median is a typing error. */
 const MAX_SHARE_FROM_MEDIAN = 0.3;
-const WINDOW_ADDED_PCT = 600;
+const WINDOW_ADDED_PCT = 1000;
 const WINDOW_DAY_COUNT = 120;
 
 export function countCharges(days: readonly MeteredDay[]): number {
@@ -97,7 +101,8 @@ export function measureCapacity(allSamples: readonly CapacitySample[]): Capacity
   const scatterScale = (SCATTER_PRIOR_SAMPLE_COUNT + chiSquared) / (SCATTER_PRIOR_SAMPLE_COUNT + samples.length - 1);
   return {
     capacityKwh,
-    marginKwh: MARGIN_Z_SCORE * capacityKwh * Math.sqrt(scatterScale / totalWeight),
+    marginKwh: MARGIN_Z_SCORE * capacityKwh * Math.sqrt(scatterScale * (1 / totalWeight + SHARED_DEVIATION ** 2)),
+    scatterPct: Math.sqrt(chiSquared / totalWeight) * 100,
     chargeCount: countCharges(allSamples),
     localDate: convertFromEpochDay(Math.round(getWeightedMean((sample) => convertToEpochDay(sample.localDate)))),
   };

@@ -1,4 +1,5 @@
 import { countDaysBetween, type LocalDate } from '../calendar';
+import { sumBy } from '../collections';
 import { createLocalMoment } from '../moment';
 import { roundHalfUp } from '../rounding';
 import { getHealthPctAt, type Vehicle } from '../vehicle';
@@ -9,16 +10,21 @@ export interface Fade {
   fadePct: number;
   /** Half the width of the 95% confidence interval. */
   marginPct: number;
+  /** Of single charges. */
+  scatterPct: number;
   earlyDate: LocalDate;
   /** From the early charges to the recent ones. */
   dayCount: number;
 }
 
 const MIN_DAY_COUNT = 90;
+const MIN_SHARE_OF_LONGEST_SPAN = 0.75;
 /** The seasons move observed capacity by about this much. */
 const MIN_FADE_PCT = 3;
-/** Three standard errors and not two, because the test is repeated after every charge. */
-const MIN_FADE_TO_MARGIN_RATIO = 1.5;
+/** More than 1, because the test is repeated after every charge. */
+const MIN_RATIO_TO_MARGIN = 1.25;
+/** A wide scatter implies a mix of meters or batteries. A shift in that mix can imitate fade, however many charges there are. */
+const MIN_RATIO_TO_SCATTER = 2;
 
 function compareWindows({ samples }: CapacitySeries): Fade | null {
   const middleIndex = Math.floor(samples.length / 2);
@@ -32,18 +38,31 @@ function compareWindows({ samples }: CapacitySeries): Fade | null {
   return {
     fadePct: 100 - remainingPct,
     marginPct: remainingPct * Math.hypot(early.marginKwh / early.capacityKwh, recent.marginKwh / recent.capacityKwh),
+    scatterPct: (early.scatterPct + recent.scatterPct) / 2,
     earlyDate: early.localDate,
     dayCount: countDaysBetween(early.localDate, recent.localDate),
   };
 }
 
-/** Uses the series that resolves the smallest fade per day. Returns null unless its fade exceeds the scatter. */
+/** The inverse-variance mean of the `fades` that span nearly as long as the longest. */
+function combineFades(fades: readonly Fade[]): Fade | null {
+  const [longest] = [...fades].sort((left, right) => right.dayCount - left.dayCount);
+  if (!longest || longest.dayCount < MIN_DAY_COUNT) return null;
+  const comparableFades = fades.filter((fade) => fade.dayCount >= longest.dayCount * MIN_SHARE_OF_LONGEST_SPAN);
+  const totalWeight = sumBy(comparableFades, (fade) => fade.marginPct ** -2);
+  return {
+    ...longest,
+    fadePct: sumBy(comparableFades, (fade) => fade.fadePct * fade.marginPct ** -2) / totalWeight,
+    marginPct: 1 / Math.sqrt(totalWeight),
+  };
+}
+
+/** Compares each series only with itself. Returns null unless the fade exceeds the scatter. */
 export function findFade(allSeries: readonly CapacitySeries[]): Fade | null {
-  const [fade] = allSeries
-    .flatMap((series) => compareWindows(series) ?? [])
-    .filter(({ dayCount }) => dayCount >= MIN_DAY_COUNT)
-    .sort((left, right) => left.marginPct / left.dayCount - right.marginPct / right.dayCount);
-  return fade && fade.fadePct >= Math.max(MIN_FADE_PCT, fade.marginPct * MIN_FADE_TO_MARGIN_RATIO) ? fade : null;
+  const fade = combineFades(allSeries.flatMap((series) => compareWindows(series) ?? []));
+  if (fade === null) return null;
+  const noisePct = Math.max(fade.marginPct * MIN_RATIO_TO_MARGIN, fade.scatterPct * MIN_RATIO_TO_SCATTER);
+  return fade.fadePct >= Math.max(MIN_FADE_PCT, noisePct) ? fade : null;
 }
 
 export function getEarlyHealthPct(vehicle: Vehicle, fade: Fade): number {

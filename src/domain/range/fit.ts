@@ -2,7 +2,7 @@ import { getRatedWhPerKm, type Vehicle, type VehicleType } from '../vehicle';
 import { getHealthAdjustedWh, getVariance, type Uncertainty } from './estimate';
 import type { Conditions } from './factors';
 import { addScaledVector, applyObservation, projectState, type FilterState, type Gaussian } from './kalman-filter';
-import { getMedianPctPerKm, isRunPlausible, type Run } from './runs';
+import { getMedianPctPerKm, removeMistypedRuns, type Run } from './runs';
 import { addLevelVariance, advanceDays, createPriorState, getFeatures } from './terms';
 
 export interface Fit {
@@ -26,8 +26,10 @@ const VARIANCE_PER_POINT = 0.15;
 const FULL_GAUGE_DEVIATION_PCT = 3;
 /** The typical noise has the weight of this many runs in `noiseScale`. */
 const NOISE_PRIOR_RUN_COUNT = 6;
-/** Beyond this many standard deviations, the influence of a run decreases with its error. */
+/** Beyond this many standard deviations, the influence of a run stops growing with its error. */
 const OUTLIER_Z_SCORE = 2.2;
+/** Beyond this many, it decreases. */
+const GROSS_ERROR_Z_SCORE = 3.5;
 const LINEARISATION_COUNT = 3;
 
 /** The noise of rides, and of reading the gauge `readingCount` times. A rounding error has variance step² / 12. */
@@ -49,11 +51,16 @@ function getLevelPrior(vehicle: Vehicle, medianPctPerKm: number): Gaussian {
 }
 
 function getRunFeatures(run: Run, usual: Conditions): number[] {
+  if (run.samples.length === 1) return getFeatures(run.first.epochDay, run.first.conditions, usual);
   const features: number[] = [];
   for (const { epochDay, conditions, distanceKm } of run.samples) {
     addScaledVector(features, getFeatures(epochDay, conditions, usual), distanceKm / run.distanceKm);
   }
   return features;
+}
+
+function getRobustWeight(zScore: number): number {
+  return Math.min(1, OUTLIER_Z_SCORE / zScore) * Math.min(1, GROSS_ERROR_Z_SCORE / zScore);
 }
 
 /**
@@ -72,8 +79,9 @@ function lineariseRun(run: Run, prediction: Gaussian, noiseScale: number): Gauss
     // The step is capped, because the tangent of an exponential overshoots upwards.
     observation.mean = logPctPerKm + Math.min(run.usedPct / expectedPct - 1, 2);
     const error = observation.mean - prediction.mean;
-    observation.squaredZScore = error ** 2 / (prediction.variance + variance);
-    observation.variance = variance * Math.max(1, observation.squaredZScore / OUTLIER_Z_SCORE ** 2);
+    const totalVariance = prediction.variance + variance;
+    observation.squaredZScore = error ** 2 / totalVariance;
+    observation.variance = totalVariance / getRobustWeight(Math.sqrt(observation.squaredZScore)) - prediction.variance;
     logPctPerKm = prediction.mean + (error * prediction.variance) / (prediction.variance + observation.variance);
   }
   return observation;
@@ -83,7 +91,7 @@ function lineariseRun(run: Run, prediction: Gaussian, noiseScale: number): Gauss
 export function fitRuns(vehicle: Vehicle, runs: readonly Run[], usual: Conditions, epochDay: number): Fit | null {
   const medianPctPerKm = getMedianPctPerKm(runs);
   if (medianPctPerKm === null) return null;
-  const state = createPriorState(getLevelPrior(vehicle, medianPctPerKm));
+  const state = createPriorState(getLevelPrior(vehicle, medianPctPerKm), vehicle.type);
   let position = { at: Infinity, epochDay: Infinity };
   let noiseScale = 1;
 
@@ -95,8 +103,7 @@ export function fitRuns(vehicle: Vehicle, runs: readonly Run[], usual: Condition
     position = next;
   }
 
-  const plausibleRuns = runs.filter((run) => isRunPlausible(run, medianPctPerKm));
-  plausibleRuns.forEach((run, index) => {
+  removeMistypedRuns(runs, medianPctPerKm).forEach((run, index) => {
     advanceState(run.last);
     const prediction = projectState(state, getRunFeatures(run, usual));
     const observation = lineariseRun(run, prediction, noiseScale);

@@ -8,8 +8,8 @@ import { getMedianWhPerKm, getSimpleEstimate } from './simple-estimate';
 import { getUsualConditions } from './usual-conditions';
 
 /** The number of latest records that a `RangeHistory` holds, so that its cost does not grow with the logbook. */
-export const HISTORY_RIDE_COUNT = 400;
-export const HISTORY_CHARGE_COUNT = 120;
+export const HISTORY_RIDE_COUNT = 300;
+export const HISTORY_CHARGE_COUNT = 80;
 
 export interface RangeModel {
   vehicle: Vehicle;

@@ -13,6 +13,8 @@ export interface Run {
 /** A run is complete once it has used this many steps of the gauge. */
 const RUN_STEP_COUNT = 4;
 const MAX_RATIO_TO_MEDIAN = 3;
+/** Stricter, because the filter has nothing to compare its first run with, and cannot damp it. */
+const MAX_FIRST_RATIO_TO_MEDIAN = 1.6;
 
 function canExtendRun({ last, usedPct }: Run, sample: Sample): boolean {
   return usedPct < RUN_STEP_COUNT * last.stepPct && sample.startPct === last.endPct && sample.stepPct === last.stepPct;
@@ -40,10 +42,11 @@ export function getMedianPctPerKm(runs: readonly Run[]): number | null {
   return getMedian(runs.filter((run) => run.usedPct > 0).map((run) => run.usedPct / run.distanceKm));
 }
 
-/** False for a probable typing error. The filter cannot detect one among its first runs, while its prior is wide. */
-export function isRunPlausible({ first, distanceKm, usedPct }: Run, medianPctPerKm: number): boolean {
-  const expectedPct = medianPctPerKm * distanceKm;
-  const isTooHigh = usedPct - first.stepPct > expectedPct * MAX_RATIO_TO_MEDIAN;
-  const isTooLow = usedPct + first.stepPct < expectedPct / MAX_RATIO_TO_MEDIAN;
-  return !isTooHigh && !isTooLow;
+/** Omits the runs that are far from the median even after allowing for one step of the gauge. */
+export function removeMistypedRuns(runs: readonly Run[], medianPctPerKm: number): Run[] {
+  return runs.filter(({ first: { stepPct }, distanceKm, usedPct }, index) => {
+    const maxRatio = index === 0 ? MAX_FIRST_RATIO_TO_MEDIAN : MAX_RATIO_TO_MEDIAN;
+    const expectedPct = medianPctPerKm * distanceKm;
+    return usedPct - stepPct <= expectedPct * maxRatio && usedPct + stepPct >= expectedPct / maxRatio;
+  });
 }

@@ -1,4 +1,5 @@
 import type { RideConditions } from '../conditions';
+import type { VehicleType } from '../vehicle';
 import { fillConditions, getStandardFactors, type Conditions } from './factors';
 import { addScaledVector, advanceVariable, createFilterState, type FilterState, type Gaussian } from './kalman-filter';
 
@@ -31,8 +32,10 @@ const SEASON_DEVIATION = 0.1;
 const SEASON_SHARE_WITHIN_BAND = 0.4;
 /** A vehicle can be insensitive to a condition, or twice as sensitive as the standard factor. */
 const EXPONENT_DEVIATION = 0.8;
+/** An e-bike's mode sets how much of the work the rider does, so it can halve or double consumption. */
+const EBIKE_MODE_EXPONENT_DEVIATION = 2.5;
 
-export function createPriorState(level: Gaussian): FilterState {
+export function createPriorState(level: Gaussian, vehicleType: VehicleType): FilterState {
   const season = { mean: 0, variance: SEASON_DEVIATION ** 2 };
   const priors = new Array<Gaussian>(TERM_COUNT).fill({ mean: 1, variance: EXPONENT_DEVIATION ** 2 });
   priors[LEVEL_INDEX] = level;
@@ -40,6 +43,11 @@ export function createPriorState(level: Gaussian): FilterState {
   priors[SEASON_COSINE_INDEX] = season;
   priors[SEASON_SINE_INDEX] = season;
   priors[UNKNOWN_TEMPERATURE_INDEX] = season;
+  if (vehicleType === 'ebike') {
+    const mode = { mean: 1, variance: EBIKE_MODE_EXPONENT_DEVIATION ** 2 };
+    priors[ECO_INDEX] = mode;
+    priors[SPORT_INDEX] = mode;
+  }
   return createFilterState(priors);
 }
 

@@ -27,7 +27,7 @@ export function RangeScreen(): ReactNode {
   return (
     <Screen kind="detail" title={t('range.title')} actions={vehicleSelect}>
       <AsyncContent result={result}>
-        {(context) => <RangeCalculator key={context.model.vehicle.id} context={context} />}
+        {(context) => <RangeCalculator key={`${context.model.vehicle.id} ${context.batteryPct}`} context={context} />}
       </AsyncContent>
     </Screen>
   );
