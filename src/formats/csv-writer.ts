@@ -11,7 +11,8 @@ type DecimalMark = DeviceLocale['decimalMark'];
 // Without it, Excel decodes the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-const MAX_FRACTION_DIGITS = 6;
+// Enough for a distance in miles to convert back to the stored km exactly.
+const MAX_FRACTION_DIGITS = 9;
 
 // Leading apostrophes match too, so that `unescapeFormula` is the exact inverse of `escapeFormula`.
 const FORMULA_PATTERN = /^['\s]*[=+\-@]|^'*[\t\r]/;
@@ -28,7 +29,10 @@ export function unescapeFormula(text: string): string {
 // Papa's own `escapeFormulae` would also escape a negative number that has a decimal comma.
 function formatCell(cell: CsvCell, decimalMark: DecimalMark): string {
   if (typeof cell !== 'number') return escapeFormula(cell ?? '');
-  return String(Number(cell.toFixed(MAX_FRACTION_DIGITS))).replace('.', decimalMark);
+  return cell
+    .toFixed(MAX_FRACTION_DIGITS)
+    .replace(/\.?0+$/, '')
+    .replace('.', decimalMark);
 }
 
 /** Formats `rows` as lines to append to the result of `formatCsv`. */

@@ -1,0 +1,54 @@
+import type { ExpenseCategory } from '@/domain/expense';
+
+import { foldText } from './text';
+
+/** Patterns for folded text, each with its meaning. The first match wins. */
+type Keywords<Value> = readonly (readonly [RegExp, Value])[];
+
+export function matchKeyword<Value>(keywords: Keywords<Value>, text: string): Value | null {
+  if (text === '') return null;
+  const folded = foldText(text);
+  return keywords.find(([pattern]) => pattern.test(folded))?.[1] ?? null;
+}
+
+export const BOOLEAN_KEYWORDS: Keywords<boolean> = [
+  [/^(?:1(?:[.,]0+)?|true|yes|y|x|ja|wahr)$/, true],
+  [/^(?:0(?:[.,]0+)?|false|no|n|nein|falsch)$/, false],
+];
+
+export const IS_HOME_KEYWORDS: Keywords<boolean> = [
+  [/^(?:(?:at )?home(?: charg\w+)?|zu ?hause|daheim|thuis|maison|domicile|casa|hemma|hjemme)$/, true],
+  [/^(?:public|offentlich|dc)\b|supercharger/, false],
+];
+
+export const CATEGORY_KEYWORDS: Keywords<ExpenseCategory> = [
+  [/insur|versicher|assurance|seguro|verzeker|assicura/, 'insurance'],
+  [/\bpark(?!ing brake)|\btolls?\b|maut|\btax|steuer\b|\bfines?\b|wash\b|wasche/, 'other'],
+  [/repair|repara|ripara|puncture/, 'repair'],
+  [/\bparts?\b|accessor|tuning|ersatzteil|zubehor|\bcable|kabel|\bcharger\b/, 'parts'],
+  [/charging|electricity|\blade|strom/, 'charging'],
+  [/servi[cz]|maint|inspe[ck]|wartung|entretien|onderhoud|manuten|manten|revis/, 'maintenance'],
+  [/\bt[iy]res?\b|reifen|brake|brems|\bchain|kette|wiper|filter|\boil\b|\bmot\b|\btuv\b|supervisory/, 'maintenance'],
+];
+
+/** The kinds of cost row that are not running costs. */
+export const NON_EXPENSE_KEYWORDS: Keywords<'purchasePrice' | 'income' | 'reminder' | 'template' | 'total'> = [
+  [/purchase price|^(?:(?:vehicle|car|e?-?bike|scooter) )?purchase$/, 'purchasePrice'],
+  [/kaufpreis|^(?:fahrzeug|auto)?kauf$|^anschaffung|prix d.achat|precio de compra/, 'purchasePrice'],
+  [/^(?:income|einnahmen?|sales? price|selling price)$/, 'income'],
+  [/^(?:reminder|erinnerung)\b/, 'reminder'],
+  [/^(?:template|vorlage)$/, 'template'],
+  [/^(?:(?:sub|grand )?totals?|summe|gesamt)$/, 'total'],
+];
+
+const ELECTRICITY = /ele[ck]?t+r|strom|stroom|kwh|\b(?:ac|dc|ev|el|prad)\b|sahko|электр/;
+const TOTAL =
+  /^(?:(?:sub|grand )?tota+l[se]?|sum|summa|(?:zwischen|gesamt)?summe|(?:ins)?gesamt|average|durchschnitt)\b/;
+
+export function isElectricity(fuelName: string): boolean {
+  return ELECTRICITY.test(foldText(fuelName));
+}
+
+export function isTotalLabel(text: string): boolean {
+  return TOTAL.test(foldText(text));
+}

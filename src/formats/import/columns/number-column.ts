@@ -1,0 +1,60 @@
+import { getCurrencyDigits } from '@/domain/money';
+import { MAX_RIDE_KM } from '@/domain/ride';
+
+import { parseNumberCell, type DecimalMark, type NumberCell } from '../cells/number';
+import type { Cell } from '../cells/text';
+import type { Field } from '../fields';
+import { askQuestion, type ReadContext } from '../questions';
+import { sampleColumn, type Table } from '../tables/table';
+import { memoize } from './memoize';
+
+const COLUMN_SAMPLE_SIZE = 2000;
+const TABLE_SAMPLE_ROW_COUNT = 50;
+
+/** In km, kWh, percent or °C. A mark is not a group separator where that would give more. */
+const MAX_PLAUSIBLE_VALUES: Partial<Record<Field, number>> = {
+  distance: MAX_RIDE_KM,
+  energy: 999,
+  consumption: 999,
+  startPct: 100,
+  endPct: 100,
+  temperature: 100,
+};
+
+function findMajorityMark(numbers: (NumberCell | null)[]): DecimalMark | null {
+  const countMarks = (mark: DecimalMark): number => numbers.filter((number) => number?.decimalMark === mark).length;
+  const dotLead = countMarks('.') - countMarks(',');
+  if (dotLead === 0) return null;
+  return dotLead > 0 ? '.' : ',';
+}
+
+/** Gives the value of `number`, which was parsed from `cell`, times the `factor` of its unit. */
+type NumberResolver = (number: NumberCell, cell: Cell, factor: number) => number;
+
+/**
+ * Settles cells such as `7.491` by the rest of their column, then by what is plausible, then by the other columns.
+ * An amount of money that is still in doubt raises a question.
+ */
+export function createNumberResolver(table: Table, field: Field, index: number, context: ReadContext): NumberResolver {
+  const getColumnMark = memoize(() =>
+    findMajorityMark(sampleColumn(table.rows, index, COLUMN_SAMPLE_SIZE).map(parseNumberCell)),
+  );
+  const getTableMark = memoize(() =>
+    findMajorityMark(table.rows.slice(0, TABLE_SAMPLE_ROW_COUNT).flatMap((row) => row.cells.map(parseNumberCell))),
+  );
+
+  function resolveAmbiguous({ values }: NumberCell, cell: Cell, factor: number): number {
+    const [fractional, grouped] = String(cell).includes(',') ? [values[','], values['.']] : [values['.'], values[',']];
+    if (Math.abs(grouped * factor) > (MAX_PLAUSIBLE_VALUES[field] ?? Infinity) && !getColumnMark()) return fractional;
+    const mark = getColumnMark() ?? getTableMark();
+    if (mark) return values[mark];
+    if (field === 'cost') {
+      return getCurrencyDigits(context.currency) === 0 ? grouped : values[askQuestion(context, 'decimalMark', cell)];
+    }
+    // Odometers, metres and Wh are not measured to a thousandth.
+    return field === 'odometer' || field === 'startOdometer' || Math.abs(factor) < 1 ? grouped : fractional;
+  }
+
+  return (number, cell, factor) =>
+    factor * (number.values['.'] === number.values[','] ? number.values['.'] : resolveAmbiguous(number, cell, factor));
+}

@@ -1,0 +1,90 @@
+import type { Format, Layout } from '../format';
+import type { Header } from '../tables/header';
+
+const TEXT_AFTER_QUOTE = /" (\d)(?=,")/g;
+/** A cell ends at a quote that only unquoted cells separate from the next quoted cell, or from the end of the line. */
+const QUOTED_CELL = /(^|,)"([^]{0,2000}?)"(?=(?:,[^",\n]*)*(?:, ?"|$))/gm;
+
+/** Drivvo writes `"Filled tank completely" 2` in its header, and does not escape the quotes within a cell. */
+function repairText(text: string): string {
+  return text.replace(TEXT_AFTER_QUOTE, ' $1"').replace(QUOTED_CELL, (cell, delimiter: string, content: string) => {
+    const isEscaped = !content.replace(/""/g, '').includes('"');
+    return isEscaped ? cell : `${delimiter}"${content.replace(/"/g, '""')}"`;
+  });
+}
+
+const COMMON_COLUMNS = { odometer: 'Odometer', date: 'Date', cost: 'Total cost', note: 'Notes' };
+
+const ENGLISH_LAYOUTS: Layout[] = [
+  {
+    kind: 'charges',
+    signature: ['Odometer', 'Fuel', 'Total cost', 'Volume'],
+    columns: {
+      ...COMMON_COLUMNS,
+      fuel: 'Fuel',
+      price: 'Price / kWh|Price / L|Price / gal',
+      energy: 'Volume',
+      location: 'Gas station',
+    },
+    getRowTraits: (getCell) => (getCell('Fuel') === '' ? { skipReason: 'notElectric' } : {}),
+  },
+  {
+    kind: 'expenses',
+    signature: ['Total cost', 'Type of expense'],
+    columns: { ...COMMON_COLUMNS, category: 'Type of expense' },
+  },
+  {
+    kind: 'jobs',
+    signature: ['Total cost', 'Type of service'],
+    columns: { ...COMMON_COLUMNS, title: 'Type of service' },
+  },
+];
+
+const COMMON_INDEXES: Layout['columns'] = { odometer: 0, date: 1, note: 'Notes|Notas|Observação|Observación|Notizen' };
+
+/** Other languages translate the section titles and the headers, but keep the order of the first columns. */
+const TRANSLATED_LAYOUTS: Layout[] = [
+  {
+    kind: 'charges',
+    section: /^(?:refuel|(?:re)?abastec|repost|(?:be|auf)?tank|ravitaill|riforn)\w*$/,
+    signature: [(headers) => (headers[3]?.text.includes('/') ? 3 : -1)],
+    columns: {
+      ...COMMON_INDEXES,
+      fuel: 2,
+      price: 3,
+      cost: 4,
+      energy: 5,
+      location: 'Gasolinera|Posto de combustível|Tankstelle',
+    },
+  },
+  {
+    kind: 'expenses',
+    section: /^(?:expense|gasto|despesa|depense|spes|ausgabe|uitgave|wydat)\w*$/,
+    signature: [findOdometerColumn],
+    columns: { ...COMMON_INDEXES, cost: 2, category: 3 },
+  },
+  {
+    kind: 'jobs',
+    section: /^(?:ser[vw]i|wartung|entretien|onderhoud|manuten)\w*$/,
+    signature: [findOdometerColumn],
+    columns: { ...COMMON_INDEXES, cost: 2, title: 3 },
+  },
+  {
+    kind: 'expenses',
+    section: /^(?:income|ingreso|receita|revenu|entrat|einnahme|inkomst)\w*$/,
+    signature: [findOdometerColumn],
+    columns: { date: 1 },
+    getRowTraits: () => ({ skipReason: 'income' }),
+  },
+];
+
+function findOdometerColumn(headers: Header[]): number {
+  return /^(?:km|mi)$/i.test(headers[0]?.qualifier ?? '') ? 0 : -1;
+}
+
+export const drivvo: Format = {
+  id: 'drivvo',
+  name: 'Drivvo',
+  repair: { opening: /^#{1,2}\p{L}.*\n"[^"\n]*","/mu, repairText },
+  layouts: [...ENGLISH_LAYOUTS, ...TRANSLATED_LAYOUTS],
+};

@@ -1,0 +1,79 @@
+import { findHeaderCurrency } from '../cells/currency';
+import { isSpelledDate } from '../cells/date';
+import { parseNumberCell } from '../cells/number';
+import { extractWords, foldText, isBlank, type Cell } from '../cells/text';
+import { DIMENSIONS, findHeaderFactor, FUEL_VOLUME_UNIT } from '../cells/units';
+import type { Row } from '../sheets/sheet';
+import { parseHeader } from './header';
+import type { Grid } from './table';
+
+/** How far down a section its header is looked for. */
+export const MAX_TITLE_ROW_COUNT = 50;
+
+export interface Section {
+  /** Folded, and without its `#` signs. It is '' for the rows before the first title. */
+  title: string;
+  rows: Row[];
+}
+
+/** True when `row` could be a header: it has no date, and is mostly text. */
+export function isLabelRow({ cells }: Row): boolean {
+  const filledCells = cells.filter((cell) => cell !== '');
+  const numberCount = filledCells.filter((cell) => parseNumberCell(cell)?.unit === '').length;
+  return numberCount * 2 < filledCells.length && !filledCells.some(isSpelledDate);
+}
+
+function getSectionTitle({ cells }: Row): string | null {
+  const firstCell = cells.find((cell) => cell !== '');
+  if (typeof firstCell !== 'string' || !firstCell.startsWith('#')) return null;
+  const isTitle = /^## ?\p{L}/u.test(firstCell) || cells.filter((cell) => cell !== '').length === 1;
+  return isTitle ? foldText(firstCell).replace(/^[#\s]+/, '') : null;
+}
+
+/** Splits `rows` at each line such as `## Costs`. A line of that form with data directly below it is a comment. */
+export function splitSections(rows: readonly Row[]): Section[] {
+  let section: Section = { title: '', rows: [] };
+  const sections = [section];
+  rows.forEach((row, index) => {
+    const title = getSectionTitle(row);
+    const nextRow = rows[index + 1];
+    if (title === null) {
+      section.rows.push(row);
+    } else if (nextRow && isLabelRow(nextRow)) {
+      section = { title, rows: [] };
+      sections.push(section);
+    }
+  });
+  return sections.filter((candidate) => candidate.rows.length > 0);
+}
+
+function isUnitName(cell: Cell): boolean {
+  const words = extractWords(String(cell));
+  return (
+    DIMENSIONS.some((dimension) => findHeaderFactor(dimension, words) !== undefined) ||
+    FUEL_VOLUME_UNIT.test(words) ||
+    findHeaderCurrency(words, '') !== undefined
+  );
+}
+
+function isUnitRow(row: Row): boolean {
+  const filledCells = row.cells.filter((cell) => !isBlank(cell));
+  const hasNumber = filledCells.some((cell) => /^\W*\d/.test(String(cell)));
+  return !hasNumber && isLabelRow(row) && filledCells.filter(isUnitName).length * 2 >= filledCells.length;
+}
+
+/** Takes `rows[headerIndex]` as the header, with a row of units below it if there is one. Drops repeats of the header. */
+export function createGrid(rows: readonly Row[], headerIndex: number): Grid {
+  const names = rows[headerIndex]?.cells ?? [];
+  const nextRow = rows[headerIndex + 1];
+  const units = nextRow && isUnitRow(nextRow) ? nextRow.cells : null;
+  return {
+    headers: names.map((name, index) => {
+      const unit = units?.[index] ?? '';
+      return parseHeader(isBlank(unit) ? name : `${name} (${unit})`);
+    }),
+    rows: rows
+      .slice(headerIndex + (units ? 2 : 1))
+      .filter(({ cells }) => cells.some((cell, index) => cell !== names[index])),
+  };
+}
