@@ -71,9 +71,9 @@ describe('the task form', () => {
 });
 
 describe('the job form, in miles', () => {
-  function parseJob(values, { stored = null, odometerKm = 1220 } = {}) {
+  function parseJob(values, { stored = null, latestCompletion = null, odometerKm = 1220 } = {}) {
     const environment = createEnvironment({ distanceUnit: 'mi' });
-    const context = { stored, task: { title: 'Chain', repeatKm: 500 }, priorState: { odometerKm } };
+    const context = { stored, latestCompletion, task: { title: 'Chain', repeatKm: 500 }, priorState: { odometerKm } };
     const initialValues = getJobValues(context, environment.formatter);
     return createJobSchema(environment, context, odometerKm).safeParse({ ...initialValues, ...values });
   }
@@ -90,6 +90,10 @@ describe('the job form, in miles', () => {
   test.each([true, false])('keeps isOdometerReading %p when only the note is edited', (isOdometerReading) => {
     const stored = { odometerKm: 1310, isOdometerReading };
     expect(parseJob({ note: 'Waxed' }, { stored }).data).toMatchObject(stored);
+  });
+
+  test('books a completion in the category of the previous one', () => {
+    expect(parseJob({}, { latestCompletion: { category: 'parts' } }).data.category).toBe('parts');
   });
 
   test('needs the odometer to complete a task that repeats by distance', () => {

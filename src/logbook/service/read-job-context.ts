@@ -9,7 +9,7 @@ import { loadLatestCompletion } from './load-completions';
 export interface JobContext extends EntryContext<ServiceJob> {
   /** The task that the job completes. */
   task: ServiceTask | null;
-  isLatestCompletion: boolean;
+  latestCompletion: ServiceJob | null;
 }
 
 /** `key.taskId` names the task that a new job completes. */
@@ -17,11 +17,11 @@ export function readJobContext(logbook: Logbook, key: EntryKey & { taskId?: stri
   return logbook.runRead(async (reader) => {
     const context = await loadEntryContext(reader, 'jobs', key, logbook.getNow());
     const taskId = context.stored ? context.stored.taskId : key.taskId;
-    if (!taskId) return { ...context, task: null, isLatestCompletion: false };
+    if (!taskId) return { ...context, task: null, latestCompletion: null };
     return {
       ...context,
       task: await getRow(reader, 'tasks', taskId),
-      isLatestCompletion: (await loadLatestCompletion(reader, taskId))?.id === key.id,
+      latestCompletion: await loadLatestCompletion(reader, taskId),
     };
   });
 }

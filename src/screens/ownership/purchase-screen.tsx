@@ -14,7 +14,6 @@ import { useSnapshot } from '@/state/use-read';
 import { useWrite } from '@/state/use-write';
 import { Divider } from '@/ui/card';
 import { useDialog } from '@/ui/dialog';
-import { Grid } from '@/ui/layout';
 import { Caption } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
@@ -84,17 +83,15 @@ function PurchaseForm({ title, vehicle }: { title: string; vehicle: Vehicle }): 
   const dateProps = { control, mode: 'date', isOptional: true, isPastOnly: true } as const;
   return (
     <FormShell form={form} title={title} subtitle={vehicle.name} onSubmit={submitTerms}>
-      <Grid>
-        <MoneyInput
-          control={control}
-          name="purchasePrice"
-          label={t('ownership.purchasePrice')}
-          isSigned={false}
-          autoFocus={vehicle.purchasePrice === null}
-        />
-        <OdometerInput control={control} name="purchaseOdometerKm" label={t('ownership.purchaseOdometer')} />
-      </Grid>
+      <MoneyInput
+        control={control}
+        name="purchasePrice"
+        label={t('ownership.purchasePrice')}
+        isSigned={false}
+        autoFocus={vehicle.purchasePrice === null}
+      />
       <DateTimeInput {...dateProps} name="purchaseDate" label={t('vehicle.purchaseDate')} />
+      <OdometerInput control={control} name="purchaseOdometerKm" label={t('ownership.purchaseOdometer')} isOptional />
       <Divider />
       <MoneyInput control={control} name="salePrice" label={t('ownership.salePrice')} isSigned={false} isOptional />
       <DateTimeInput {...dateProps} name="saleDate" label={t('ownership.saleDate')} />

@@ -95,7 +95,11 @@ function buildOdometerSections({ odometerHistory }: ServiceBook, { t, formatter 
       title: t('serviceBook.odometerHistory'),
       charts: [{ kind: 'line', title: t('serviceBook.monthlyReadings'), detail: formatter.distanceUnit, points }],
     },
-    { kind: 'facts', figures: yearlyPoints.map(({ label, valueLabel }) => ({ label, value: valueLabel })) },
+    {
+      kind: 'facts',
+      title: t('serviceBook.yearlyReadings'),
+      figures: yearlyPoints.map(({ label, valueLabel }) => ({ label, value: valueLabel })),
+    },
   ];
 }
 

@@ -1,10 +1,21 @@
 import type { TaskForecast } from '@/domain/service/forecast';
 import type { DueValues, TaskInterval } from '@/domain/service/task';
 import type { Countdown, TaskStatus } from '@/domain/service/urgency';
+import type { Formatter } from '@/i18n/formatter';
 
 import type { FormEnvironment } from '../form/field-schemas';
 
 export type TextContext = Pick<FormEnvironment, 't' | 'formatter'>;
+
+const MAX_FRACTIONAL_KM = 10;
+
+/** Whole units, except for a short distance, which would otherwise read as 0. */
+function formatRemainingKm(remainingKm: number, formatter: Formatter): string {
+  const distanceKm = Math.abs(remainingKm);
+  return distanceKm < MAX_FRACTIONAL_KM
+    ? formatter.formatOdometer(distanceKm)
+    : formatter.formatDistance(distanceKm, 0);
+}
 
 /** "due at 1,300 km or on 3 Mar 2027". */
 export function describeDueValues({ dueOdometerKm, dueDate }: DueValues, { t, formatter }: TextContext): string {
@@ -24,7 +35,7 @@ export function describeInterval(interval: TaskInterval, { t, formatter }: TextC
 
 function describeDistanceCountdown({ remaining, urgency }: Countdown, { t, formatter }: TextContext): string {
   if (remaining === 0) return t('service.byDistance.reached');
-  return t(`service.byDistance.${urgency}`, { distance: formatter.formatOdometer(Math.abs(remaining)) });
+  return t(`service.byDistance.${urgency}`, { distance: formatRemainingKm(remaining, formatter) });
 }
 
 function describeTimeCountdown({ remaining, urgency }: Countdown, { t, formatter }: TextContext): string {
@@ -38,7 +49,7 @@ export function describeUrgency({ urgency, distance, time }: TaskStatus, context
   const { t, formatter } = context;
   if (urgency === 'notDue' && distance && time) {
     return t('service.byEither', {
-      distance: formatter.formatOdometer(distance.remaining),
+      distance: formatRemainingKm(distance.remaining, formatter),
       count: time.remaining,
       total: formatter.formatNumber(time.remaining),
     });

@@ -12,13 +12,14 @@ export type JobOutput = Omit<JobInput, 'id' | 'vehicleId'>;
 export type JobValues = Pick<JobInput, 'moment' | 'category'> &
   Record<'title' | 'odometerKm' | 'cost' | 'note', string>;
 
-export function getJobValues({ stored, task, priorState }: JobContext, formatter: Formatter): JobValues {
+export function getJobValues(context: JobContext, formatter: Formatter): JobValues {
+  const { stored, task, priorState, latestCompletion } = context;
   return {
     title: stored?.title ?? task?.title ?? '',
     moment: null,
     odometerKm: formatter.formatDistanceInput((stored ?? priorState).odometerKm),
     cost: formatter.formatMoneyInput(stored?.cost ?? null),
-    category: stored?.category ?? 'maintenance',
+    category: (stored ?? latestCompletion)?.category ?? 'maintenance',
     note: stored?.note ?? '',
   };
 }

@@ -2,6 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Vehicle } from '@/domain/vehicle';
 import { readServicePlan, type ServicePlan } from '@/logbook/service/read-service-plan';
@@ -10,6 +11,7 @@ import { AsyncContent } from '@/ui/async-content';
 import { Button } from '@/ui/button';
 import { Card, Divider } from '@/ui/card';
 import { Row } from '@/ui/layout';
+import { SPACE } from '@/ui/theme';
 
 import { openScreen } from '../shared/routes';
 import { CalendarButton } from './calendar-button';
@@ -22,16 +24,21 @@ function PlanCards({ vehicle, plan }: { vehicle: Vehicle; plan: ServicePlan }): 
   return (
     <>
       {forecasts.length > 0 && (
-        <Card aria-label={t('service.openTasks')}>
+        <Card aria-label={t('service.openTasks')} style={styles.card}>
           {forecasts.map((forecast, index) => (
             <Fragment key={forecast.task.id}>
               {index > 0 && <Divider />}
               <TaskRow forecast={forecast} />
             </Fragment>
           ))}
+          {!vehicle.isArchived && (
+            <>
+              <Divider />
+              <CalendarButton vehicle={vehicle} forecasts={forecasts} />
+            </>
+          )}
         </Card>
       )}
-      {!vehicle.isArchived && forecasts.length > 0 && <CalendarButton vehicle={vehicle} forecasts={forecasts} />}
       {!vehicle.isArchived && <SuggestionsCard vehicle={vehicle} plan={plan} />}
     </>
   );
@@ -65,3 +72,6 @@ export function ServicePanel({ vehicle }: { vehicle: Vehicle }): ReactNode {
     </>
   );
 }
+
+// A TaskRow has its own vertical padding.
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: SPACE.xs } });

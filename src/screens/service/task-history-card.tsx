@@ -15,7 +15,7 @@ function ServiceLifeRow({ life: { job, isOngoing, distanceKm, dayCount } }: { li
   const { t } = useTranslation();
   const formatter = useFormatter();
   const days = t('service.days', { count: dayCount, total: formatter.formatNumber(dayCount) });
-  const span = distanceKm === null ? days : formatter.formatOdometer(distanceKm);
+  const span = distanceKm === null ? days : formatter.formatDistance(distanceKm, 0);
   return (
     <Column accessible gap="none">
       <Row justify="space-between" wraps>

@@ -7,7 +7,7 @@ import type { TaskForecast } from '@/domain/service/forecast';
 import { joinDetails } from '@/i18n/formatter';
 import { useFormatter } from '@/state/settings';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/text';
 import { MIN_TOUCH_SIZE, SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -23,38 +23,45 @@ export function TaskRow({ forecast }: { forecast: TaskForecast }): ReactNode {
   const { id, vehicleId } = task;
   const dueText = describeDueValues(task, context);
   const urgencyText = describeUrgency(forecast, context);
-  const details = joinDetails(describeEstimate(forecast, context), describeInterval(task, context));
+  const estimateText = describeEstimate(forecast, context);
+  const intervalText = describeInterval(task, context);
   const isDue = urgency !== 'notDue';
+  const isOverdue = urgency === 'overdue';
 
   return (
-    <Row role="group" aria-label={task.title} wraps>
+    <Column role="group" aria-label={task.title} gap="none" style={styles.row}>
       <Touchable onPress={() => openScreen('/task', { id, vehicleId })} style={styles.summary}>
-        <Text variant="strong" color={urgency === 'overdue' ? 'danger' : 'text'}>
-          {task.title}
-        </Text>
-        {isDue && urgencyText !== null && <UrgencyBadge label={urgencyText} isOverdue={urgency === 'overdue'} />}
-        <Caption color="text">{isDue || urgencyText === null ? dueText : `${dueText} (${urgencyText})`}</Caption>
-        {details !== '' && <Caption>{details}</Caption>}
-        {task.note !== null && <Caption numberOfLines={2}>{task.note}</Caption>}
+        <Row justify="space-between" wraps style={styles.line}>
+          <Text variant="strong" color={isOverdue ? 'danger' : 'text'}>
+            {task.title}
+          </Text>
+          {isDue && urgencyText !== null && <UrgencyBadge label={urgencyText} isOverdue={isOverdue} />}
+        </Row>
+        <Text>{isDue || urgencyText === null ? dueText : `${dueText} (${urgencyText})`}</Text>
       </Touchable>
-      <Button
-        label={t('job.markDone')}
-        icon={Check}
-        variant="plain"
-        onPress={() => openScreen('/job', { taskId: id, vehicleId })}
-      />
-    </Row>
+      <Row gap="none" justify="flex-end" wraps style={styles.footer}>
+        <Column gap="none" style={styles.details}>
+          {estimateText !== null && <Caption>{estimateText}</Caption>}
+          {intervalText !== undefined && <Caption>{intervalText}</Caption>}
+          {task.note !== null && <Caption numberOfLines={2}>{task.note}</Caption>}
+        </Column>
+        <Button
+          label={t('job.markDone')}
+          icon={Check}
+          variant="plain"
+          onPress={() => openScreen('/job', { taskId: id, vehicleId })}
+        />
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  // The button moves to its own line when it would leave the text less than flexBasis.
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 180,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'flex-start',
-    gap: SPACE.xs,
-  },
+  row: { paddingBottom: SPACE.sm },
+  summary: { minHeight: MIN_TOUCH_SIZE, gap: 2, paddingTop: SPACE.md },
+  line: { rowGap: SPACE.xs },
+  // Cancels the padding of the plain button, so that its label aligns with the edge of the content.
+  footer: { marginRight: -SPACE.sm },
+  // The button moves to its own line when it would leave the details less than flexBasis.
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

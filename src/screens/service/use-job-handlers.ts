@@ -32,7 +32,7 @@ export function useSaveJob({ id, vehicle, stored, task }: JobContext): (output: 
   };
 }
 
-export function useJobActions({ id, stored, task, isLatestCompletion }: JobContext): FormAction[] {
+export function useJobActions({ id, stored, task, latestCompletion }: JobContext): FormAction[] {
   const { t } = useTranslation();
   const runUndoableWrite = useUndoableWrite();
   if (!stored) return [];
@@ -43,7 +43,7 @@ export function useJobActions({ id, stored, task, isLatestCompletion }: JobConte
     variant: 'danger',
     onPress: () => runUndoableWrite(t('job.deleted'), deleteJob, id),
   };
-  if (!task || !isLatestCompletion) return [deleteAction];
+  if (!task || latestCompletion?.id !== id) return [deleteAction];
 
   const reopenAction: FormAction = {
     label: t('job.markNotDone'),
