@@ -17,13 +17,18 @@ export interface InputFormatter {
 
 export function createInputFormatter({ settings, locale }: FormatContext): InputFormatter {
   const context = { decimalMark: locale.decimalMark, currency: settings.currency };
+
+  function formatDistanceInput(distanceKm: number | null, kind: NumberKind = 'odometer'): string {
+    if (distanceKm === null) return '';
+    const distance = convertFromKm(distanceKm, settings.distanceUnit);
+    // A few metres must not read as 0, which a form would refuse.
+    return formatTypedNumber(distance, kind, context, distance < 10 ** -DISTANCE_DIGITS ? undefined : DISTANCE_DIGITS);
+  }
+
   return {
     parseInput: (text, kind = 'general') => parseTypedNumber(text, kind, context),
     formatInput: (value, kind = 'general') => formatTypedNumber(value, kind, context),
-    formatDistanceInput: (distanceKm, kind = 'odometer') =>
-      distanceKm === null
-        ? ''
-        : formatTypedNumber(convertFromKm(distanceKm, settings.distanceUnit), kind, context, DISTANCE_DIGITS),
+    formatDistanceInput,
     formatMoneyInput: (money) => (money === null ? '' : formatTypedNumber(convertFromMoney(money), 'money', context)),
   };
 }

@@ -76,6 +76,8 @@ async function estimateRange(app, conditions, expectedRange) {
   await expect(app.getGroup('Estimated range').getByText(expectedRange, { exact: true })).toBeVisible();
   await expect(app.getGroup('Estimated range')).toContainText('based on rated range');
   await app.tapButton('Back');
+  await expect(app.getGroup('Overview')).toBeVisible();
+  await app.tapButton('Back');
 }
 
 const estimateRatedRange = (app) => estimateRange(app, {}, '50 km');
@@ -160,6 +162,6 @@ test('12. Report export', async ({ app, page }) => {
   await runSteps(app, addEbike, logRide, logCharge);
   await app.openTab('Statistics');
   const { text } = await readExportedPdf(page, () => app.tapButton('Export'));
-  expect(text).toMatch(/20\.0 km\s+Distance/);
+  expect(text).toContain('Totals Distance 20.0 km Cost €0.06 Energy used 0.20 kWh');
   expect(text).toMatch(/Commuter\s+20\.0[^]*10\.0[^]*€0\.06/);
 });
