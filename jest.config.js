@@ -1,4 +1,4 @@
-const DYNAMIC_IMPORT_PLUGIN = '@babel/plugin-transform-dynamic-import';
+const DYNAMIC_IMPORT_PLUGIN = 'babel-plugin-dynamic-import-node';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 // The pure suites skip the React Native presets, whose start-up takes many seconds.

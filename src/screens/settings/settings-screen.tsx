@@ -11,6 +11,7 @@ import { Screen, ScrollContent } from '@/ui/screen';
 import { Caption } from '@/ui/text';
 
 import { BackupCard } from '../backup/backup-card';
+import { TransferCard } from '../import/transfer-card';
 import { openScreen } from '../shared/routes';
 import { PreferencesCard } from './preferences-card';
 
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => openScreen('/locations')}
           />
         </Card>
+        <TransferCard />
         <BackupCard />
         <Caption align="center">{t('settings.privacy')}</Caption>
       </ScrollContent>

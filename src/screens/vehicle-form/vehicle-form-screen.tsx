@@ -31,9 +31,16 @@ function VehicleForm({ id, title, stored }: { id: string; title: string; stored:
   const environment = useFormEnvironment();
   const { t, formatter } = environment;
   const schema = useMemo(() => createVehicleSchema(environment, stored), [environment, stored]);
-  const { newId, name = '' } = useLocalSearchParams<{ newId?: string; name?: string }>();
+  const {
+    newId,
+    name = '',
+    capacityKwh,
+  } = useLocalSearchParams<{ newId?: string; name?: string; capacityKwh?: string }>();
   // An import passes newId. Its history decides the battery level, so the usual 100% is not prefilled.
-  const importValues = newId === undefined ? {} : { name, batteryPct: '' };
+  const importValues =
+    newId === undefined
+      ? {}
+      : { name, capacity: formatter.formatInput(Number(capacityKwh) || null, 'kwh'), batteryPct: '' };
   const form = useZodForm(schema, { ...getInitialVehicleValues(stored, formatter), ...importValues });
   const { control } = form;
   const [capacityUnit, gaugeBars] = useWatch({ control, name: ['capacityUnit', 'gaugeBars'] });
