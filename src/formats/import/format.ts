@@ -69,7 +69,7 @@ export interface Format {
   auxiliarySections?: RegExp;
   /** The file to read when an archive holds the same history several times. */
   primaryFile?: RegExp;
-  /** True when no cell is a placeholder: a zero is a zero, and any text is the owner's. */
+  /** True when cells mean exactly what they say: a zero is a zero, text is the owner's, and no number is grouped. */
   isLiteral?: boolean;
   /** Turns invalid CSV into valid CSV. It runs when `opening` matches the start of the file. */
   repair?: { opening: RegExp; repairText(text: string): string };

@@ -45,6 +45,7 @@ export function createNumberResolver(table: Table, field: Field, index: number, 
 
   function resolveAmbiguous({ values }: NumberCell, cell: Cell, factor: number): number {
     const [fractional, grouped] = String(cell).includes(',') ? [values[','], values['.']] : [values['.'], values[',']];
+    if (table.source?.format.isLiteral) return fractional;
     if (Math.abs(grouped * factor) > (MAX_PLAUSIBLE_VALUES[field] ?? Infinity) && !getColumnMark()) return fractional;
     const mark = getColumnMark() ?? getTableMark();
     if (mark) return values[mark];

@@ -70,7 +70,7 @@ export function readCharge(values: RowValues, start: Moment): RecordContent | Sk
     isHome:
       traits.isHome ??
       matchKeyword(IS_HOME_KEYWORDS, values.getText('locationType')) ??
-      matchKeyword(IS_HOME_KEYWORDS, location),
+      (values.isLiteral ? null : matchKeyword(IS_HOME_KEYWORDS, location)),
     durationMinutes: readDurationMinutes(values, start),
     note: convertToNote(values.getText('note')),
   };

@@ -1,0 +1,54 @@
+import { assignColumn } from '@/formats/import/fields';
+
+import { dryRun, listReasons, readFirstRecord } from './support';
+
+test.each([
+  [
+    'Date,Start time,End time,kWh Grid (Home),Total kWh Consumed,Location type\n2026-03-01,22:00,23:30,7,9.5,home',
+    { kind: 'charge', energyKwh: 9.5, localTime: '22:00', durationMinutes: 90, isHome: true },
+  ],
+  [
+    'Datum;Ladeort;Kilometerstand;Akku vorher;Akku nachher;Geladen (kWh);Preis pro kWh;Kosten\n1.3.2026;Büro;1200;20;80;30;0,3;9,1',
+    { kind: 'charge', locationLabel: 'Büro', odometerKm: 1200, startPct: 20, endPct: 80, pricePerKwh: 0.3, cost: 9.1 },
+  ],
+  [
+    'Date;Lieu;Énergie;Coût\n2026-03-01;Gare;12,5;4',
+    { kind: 'charge', locationLabel: 'Gare', energyKwh: 12.5, cost: 4 },
+  ],
+  ['Date,Miles since last charge,kWh,Cost\n2026-03-01,120,30,9', { kind: 'charge', energyKwh: 30 }],
+  ['Date,From %,To %\n2026-03-01,20,80', { kind: 'charge', startPct: 20, endPct: 80, energyKwh: null }],
+  ['Date,kWh,Price\n2026-03-01,30,0.28', { kind: 'charge', pricePerKwh: 0.28, cost: 8.4 }],
+  ['Date,kWh,Price\n2026-03-01,30,8.4', { kind: 'charge', pricePerKwh: null, cost: 8.4 }],
+  ['Date,Meter start (kWh),Solar %,Energy\n2026-03-01,900,40,12', { energyKwh: 12, startPct: null, endPct: null }],
+  ['Day,Start km,End km\n2026-03-01,1200,1220', { kind: 'ride', distanceKm: 20, endOdometerKm: 1220 }],
+  ['Date,Range (km),Speed (km/h),Trip (km),Wh/km,Wh\n2026-03-01,80,22,20,10,200', { distanceKm: 20, energyKwh: 0.2 }],
+  ['Date,miles,Temp (°F),Mode\n2026-03-01,10,41,Eco', { kind: 'ride', temperatureBand: 'cold', mode: 'eco' }],
+  ['2026-03-01,12.4 km,130 Wh', { kind: 'ride', distanceKm: 12.4, energyKwh: 0.13 }],
+  ['Date,Odometer (km),Battery\n2026-03-01,1200,60', { kind: 'reading', odometerKm: 1200, batteryPct: 60 }],
+  ['Date,Work done,Odometer (km)\n2026-03-01,Puncture,1200', { kind: 'job', category: 'repair', cost: null }],
+  [
+    'Date,Item,Odometer (km),Cost\n2026-03-01,Brake pads,1200,25',
+    { kind: 'job', title: 'Brake pads', odometerKm: 1200 },
+  ],
+  [
+    'Date,Category,Amount,Note\n2026-03-01,Insurance,90,Annual',
+    { kind: 'expense', category: 'insurance', note: 'Annual' },
+  ],
+  ['Date,Type,Amount\n2026-03-01,Parking,3', { kind: 'expense', category: 'other', note: 'Parking' }],
+])('guesses %j', async (text, expected) => {
+  expect(await readFirstRecord(text)).toMatchObject(expected);
+});
+
+test('a ride of over 2,000 km is skipped', async () => {
+  expect(listReasons(await dryRun(['Date,km', '2026-03-01,2001']))).toEqual(['distanceTooLong']);
+});
+
+test('a zero-kWh session and a totals row are skipped', async () => {
+  const lines = ['Charger,Start,Energy (kWh)', 'Garage,2026-03-01 08:00,0', 'Garage,2026-03-02 08:00,9', 'Total,,9'];
+  expect(listReasons(await dryRun(lines))).toEqual(['noEnergy', 'total']);
+});
+
+test('assigning a column takes it from the field that had it', () => {
+  const mapping = { kind: 'charges', columns: { date: [0], cost: [1] } };
+  expect(assignColumn(mapping, 'energy', 1).columns).toEqual({ date: [0], energy: [1] });
+});
