@@ -6,10 +6,9 @@ import { Button } from './button';
 import { Meter } from './meter';
 import { Sheet } from './sheet';
 import { Caption } from './text';
+import { createTimeSlicer } from './time-slicer';
 import { useRequiredContext } from './use-required-context';
 
-/** How long an operation may run before it lets the screen update. */
-const TIME_SLICE_MS = 30;
 /** iOS dismisses a share sheet together with the modal that it was presented over, so the modal must be gone first. */
 const CLOSE_DELAY_MS = 50;
 
@@ -62,18 +61,14 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactNo
   const runWithProgress = useCallback<RunWithProgress>(async (title, operation) => {
     const cancellation = new Error('The operation was cancelled');
     let isCancelled = false;
-    let sliceEnd = 0;
+    const yieldIfDue = createTimeSlicer((fraction) => setSheet({ title, fraction, onCancel }));
 
     function onCancel(): void {
       isCancelled = true;
     }
 
     async function reportProgress(fraction: number): Promise<void> {
-      if (performance.now() >= sliceEnd) {
-        setSheet({ title, fraction, onCancel });
-        await waitForTimeout(0);
-        sliceEnd = performance.now() + TIME_SLICE_MS;
-      }
+      await yieldIfDue(fraction);
       if (isCancelled) throw cancellation;
     }
 

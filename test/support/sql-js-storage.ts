@@ -7,13 +7,16 @@ import { createSqlJsDriver } from './sql-js-driver';
 export function createSqlJsStorage() {
   const drivers = new Map();
 
-  async function writeFile(name, bytes = undefined) {
-    drivers.set(name, await createSqlJsDriver(bytes));
+  async function writeFile(name, bytes = new Uint8Array()) {
+    drivers.set(name, { ...(await createSqlJsDriver(new Uint8Array(bytes))), writtenBytes: bytes });
   }
 
-  // sql.js closes and reopens the connection to export its file, which also resets its pragmas.
+  // sql.js exports through SQLite, so a file in which SQLite finds no pages is returned as it was written.
   async function readFile(name) {
-    return drivers.get(name)?.database.export() ?? new Uint8Array();
+    const driver = drivers.get(name);
+    if (!driver) return new Uint8Array();
+    const [row] = await driver.runStatement('PRAGMA page_count', []).catch(() => []);
+    return row?.page_count > 0 ? driver.database.export() : driver.writtenBytes;
   }
 
   return {
@@ -23,7 +26,7 @@ export function createSqlJsStorage() {
 
     async openConnection(name) {
       if (!drivers.has(name)) await writeFile(name);
-      return { ...drivers.get(name), close: () => readFile(name) };
+      return { ...drivers.get(name), close: async () => {} };
     },
 
     // sql.js lacks the backup API, but its connections share one file system.

@@ -84,5 +84,5 @@ let populatedFile;
 /** Copies one populated database file, which is much faster than populating each. */
 export async function createPopulatedHarness() {
   populatedFile ??= await (await populateLogbook(await createSqliteHarness())).storage.readFile(DATABASE_NAME);
-  return createSqliteHarness(populatedFile.slice());
+  return createSqliteHarness(populatedFile);
 }

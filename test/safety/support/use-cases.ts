@@ -1,6 +1,10 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { UNKNOWN_CHARGE_FACTS } from '@/domain/charge';
 import { createMomentAt, getLocalDate } from '@/domain/moment';
 import { UNKNOWN_RIDE_FACTS } from '@/domain/ride';
+import { readTables } from '@/formats/import/tables/read-tables';
 import { dismissBackupReminder, recordBackup } from '@/logbook/backup/backup-status';
 import { eraseAllData } from '@/logbook/backup/erase-all-data';
 import { readBackupFile } from '@/logbook/backup/read-backup';
@@ -10,6 +14,9 @@ import { deleteEntry } from '@/logbook/delete-entry';
 import { bookDueExpenses } from '@/logbook/expenses/book-due-expenses';
 import { deleteRecurrence, updateRecurrence } from '@/logbook/expenses/recurrences';
 import { saveExpense } from '@/logbook/expenses/save-expense';
+import { importRecords } from '@/logbook/import/import-records';
+import { previewImport } from '@/logbook/import/preview-import';
+import { undoImport } from '@/logbook/import/undo-import';
 import { updateLocation } from '@/logbook/locations/update-location';
 import { saveReading } from '@/logbook/readings/save-reading';
 import { saveRide } from '@/logbook/rides/save-ride';
@@ -32,6 +39,14 @@ const LABELS = ['Driveway', 'Office', "Robert'); DROP TABLE charges;--"];
 const COSTS = [123_400, 50_000, 0, null];
 
 const listIds = (rows) => rows.map((row) => row.id);
+
+/** The file holds charges, service jobs and an expense. */
+async function planImport({ harness, pickRow }) {
+  const bytes = readFileSync(path.join(__dirname, '../../fixtures/import/drivvo-electric.csv'));
+  const tables = await readTables({ name: 'log.csv', bytes });
+  const originVehicleId = pickRow('vehicles').id;
+  return previewImport(harness.logbook, { tables, answers: {}, vehicleChoices: new Map(), originVehicleId });
+}
 
 /** For each writing use case, a function that draws its arguments after `logbook`. */
 export const ARGUMENT_BUILDERS = new Map([
@@ -163,6 +178,8 @@ export const ARGUMENT_BUILDERS = new Map([
     ],
   ],
   [deleteRecurrence, ({ pickRow }) => [pickRow('recurrences').id]],
+  [importRecords, async (context) => [await planImport(context)]],
+  [undoImport, async (context) => [(await importRecords(context.harness.logbook, await planImport(context))).importId]],
   [recordBackup, ({ harness }) => [harness.now]],
   [dismissBackupReminder, () => []],
   [
