@@ -7,19 +7,23 @@ import { Card } from '@/ui/card';
 import { Stat, StatRow } from '@/ui/figures';
 import { Text } from '@/ui/text';
 
+// The total is large already, and at a higher scale it would break between its digits.
+const MAX_TOTAL_FONT_SCALE = 1.3;
+
 interface CostCardProps {
   title: string;
   summary: CostSummary;
-  totalVariant: 'hero' | 'title';
   children: ReactNode;
 }
 
-export function CostCard({ title, summary, totalVariant, children }: CostCardProps): ReactNode {
+export function CostCard({ title, summary, children }: CostCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
     <Card title={title} detail={formatter.formatDateRange(summary.range)}>
-      <Text variant={totalVariant}>{formatter.formatMoney(summary.total)}</Text>
+      <Text variant="title" maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}>
+        {formatter.formatMoney(summary.total)}
+      </Text>
       <StatRow>
         <Stat label={t('ownership.perMonth')} value={formatter.formatMoney(summary.perMonth)} />
         <Stat

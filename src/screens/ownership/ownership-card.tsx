@@ -33,7 +33,7 @@ export function OwnershipCard({ vehicle, ownership, running }: Ownership): React
     );
   }
   return (
-    <CostCard title={t('ownership.cost')} summary={ownership} totalVariant="hero">
+    <CostCard title={t('ownership.cost')} summary={ownership}>
       <Divider />
       <Column gap="sm">
         <FigureRow label={t('ownership.purchasePrice')} value={formatMoney(purchasePrice)} />

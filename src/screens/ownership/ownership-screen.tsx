@@ -23,7 +23,7 @@ export function OwnershipScreen(): ReactNode {
         {(ownership) => (
           <ScrollContent>
             <OwnershipCard {...ownership} />
-            <CostCard title={t('ownership.runningCosts')} summary={ownership.running} totalVariant="title">
+            <CostCard title={t('ownership.runningCosts')} summary={ownership.running}>
               <Caption>{t('ownership.runningHint')}</Caption>
             </CostCard>
             <ServiceBookCard vehicleId={vehicleId} />
