@@ -13,7 +13,8 @@ import { useFormatter } from './settings';
 interface Exporter {
   isExporting: boolean;
   exportPdf(buildReport: () => Report | Promise<Report>): Promise<void>;
-  exportFile(buildFile: () => OutgoingFile | Promise<OutgoingFile>): Promise<void>;
+  /** `buildFile` resolves to null when the owner cancels. */
+  exportFile(buildFile: () => OutgoingFile | Promise<OutgoingFile | null>): Promise<void>;
 }
 
 /** Builds a document and opens the share sheet. A failure in either step shows a toast with Retry. */
@@ -50,6 +51,10 @@ export function useExport(): Exporter {
   return {
     isExporting,
     exportPdf: (buildReport) => runExport(async () => shareReport(await buildReport())),
-    exportFile: (buildFile) => runExport(async () => files.shareFile(await buildFile())),
+    exportFile: (buildFile) =>
+      runExport(async () => {
+        const file = await buildFile();
+        if (file) await files.shareFile(file);
+      }),
   };
 }

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Divider } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
@@ -10,7 +10,10 @@ import { SPACE } from '@/ui/theme';
 import type { Comparison, ComparisonRow } from './content/comparison';
 import { Notes } from './figure-views';
 
-function ComparisonItem({ row }: { row: ComparisonRow }): ReactNode {
+const CHARACTER_WIDTH = 7.5;
+const MIN_CHARACTER_COUNT = 9;
+
+function ComparisonItem({ row, columnWidth }: { row: ComparisonRow; columnWidth: number }): ReactNode {
   const [mainFigure, ...otherFigures] = row.figures;
   return (
     <Column role="group" aria-label={row.name} gap="sm">
@@ -21,7 +24,7 @@ function ComparisonItem({ row }: { row: ComparisonRow }): ReactNode {
       <Meter fraction={row.share} />
       <View style={styles.figures}>
         {otherFigures.map(({ label, value }) => (
-          <View key={label} accessible style={styles.figure}>
+          <View key={label} accessible style={[styles.figure, { width: columnWidth }]}>
             <Text variant="label">{value}</Text>
             <Caption>{label}</Caption>
           </View>
@@ -32,12 +35,16 @@ function ComparisonItem({ row }: { row: ComparisonRow }): ReactNode {
 }
 
 export function ComparisonList({ comparison }: { comparison: Comparison }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  // One width for the longest value lines each figure up with the same figure of the other rows.
+  const lengths = comparison.rows.flatMap((row) => row.figures.slice(1).map((figure) => figure.value.length));
+  const columnWidth = Math.max(MIN_CHARACTER_COUNT, ...lengths) * CHARACTER_WIDTH * fontScale + SPACE.sm;
   return (
     <>
       {comparison.rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
-          <ComparisonItem row={row} />
+          <ComparisonItem row={row} columnWidth={columnWidth} />
         </Fragment>
       ))}
       <Notes notes={comparison.notes} />
@@ -45,7 +52,6 @@ export function ComparisonList({ comparison }: { comparison: Comparison }): Reac
   );
 }
 
-// Equal columns line each figure up with the same figure of the other rows.
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
   figure: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACE.sm },

@@ -14,11 +14,7 @@ import { describeVehicles } from './describe-vehicles';
 
 function listCharts(statistics: Statistics, context: ContentContext): Chart[] {
   const { distance, energyCharged, costByCategory, costPerDistance, efficiency } = describeCharts(statistics, context);
-  const efficiencyCharts = efficiency.map(({ vehicle, chart }) => ({
-    ...chart,
-    title: joinDetails(chart.title, vehicle.name),
-  }));
-  return [distance, energyCharged, costByCategory, costPerDistance, ...efficiencyCharts];
+  return [distance, energyCharged, costByCategory, costPerDistance, ...efficiency.map(({ chart }) => chart)];
 }
 
 function listChargingSections(habits: ChargingHabits, context: ContentContext): ReportSection[] {

@@ -70,7 +70,8 @@ export function describeCharts(
     const points = createPoints(measured.trend, formatter.formatEfficiency, (whPerKm) =>
       convertEfficiency(whPerKm, getEfficiencyUnit(settings)),
     );
-    return [{ vehicle, chart: { kind: 'line', title: t('statistics.efficiency'), detail, points } }];
+    const title = joinDetails(t('statistics.efficiency'), statistics.vehicles.length > 1 && vehicle.name);
+    return [{ vehicle, chart: { kind: 'line', title, detail, points } }];
   });
 
   return {
