@@ -39,7 +39,9 @@ function splitAtCorrections(charges: readonly Charge[], correctionInstants: read
 }
 
 function findIntervals(sortedCharges: readonly Charge[]): ChargeInterval[] {
-  const { outlierIds } = traceOdometer(sortedCharges.map(createChargeEvent));
+  const { outlierIds } = traceOdometer(
+    sortedCharges.filter((charge) => charge.odometerKm !== null).map(createChargeEvent),
+  );
   const intervals: ChargeInterval[] = [];
   let start: { charge: Charge; odometerKm: number } | null = null;
   let charges: Charge[] = [];

@@ -84,7 +84,7 @@ test('three metered charges show the observed capacity, and lead to a charging l
   await expect(hint).toContainText('includes charging losses');
   await expect(hint).toContainText('About 66.7 kWh');
 
-  await hint.getByRole('button', { name: 'charging loss of about 10%' }).click();
+  await hint.getByRole('button', { name: 'Charging loss looks like 10%' }).click();
   await expect(app.getGroup('Equivalent full cycles')).toContainText('1.8');
   await app.tapButton('Set charging loss to 10%');
   await expect(app.getGroup('Charging loss')).toContainText('10%');

@@ -115,6 +115,7 @@ describe('the suggested charging loss', () => {
     ['10% when 60 points of 60 kWh take 40 kWh', 40, {}, 10],
     ['measured against the worn capacity', 32, { healthPct: 80 }, 10],
     ['absent once it is set', 40, { chargingLossPct: 10 }, null],
+    ['absent when fade makes the loss seem lower than its setting', 38, { chargingLossPct: 10 }, null],
     ['absent when the meter shows less than the capacity', 33, {}, null],
     ['absent when only a wrong capacity explains it', 72, {}, null],
   ])('is %s', async (_, meteredKwh, vehicleFields, expectedPct) => {

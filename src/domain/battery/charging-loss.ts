@@ -11,7 +11,7 @@ const MAX_PLAUSIBLE_LOSS_PCT = 35;
 
 /**
  * The share of metered energy that the battery cannot hold, from the first of `observations` with enough charges.
- * Returns null unless it differs from the vehicle's setting by more than its uncertainty.
+ * Returns null unless it exceeds the vehicle's setting by its uncertainty: a lower figure is more likely to be fade.
  */
 export function suggestChargingLossPct(vehicle: Vehicle, observations: readonly ObservedCapacity[]): number | null {
   const capacity = observations.find(({ current }) => current.chargeCount >= MIN_METERED_CHARGE_COUNT)?.current;
@@ -19,6 +19,6 @@ export function suggestChargingLossPct(vehicle: Vehicle, observations: readonly 
   const efficiencyPct = (getHealthAdjustedWh(vehicle) / WH_PER_KWH / capacity.capacityKwh) * 100;
   const marginPct = (efficiencyPct * capacity.marginKwh) / capacity.capacityKwh;
   const lossPct = roundHalfUp(100 - efficiencyPct, 0);
-  const isSignificant = Math.abs(lossPct - vehicle.chargingLossPct) >= Math.max(MIN_CHANGE_PCT, marginPct);
-  return isSignificant && lossPct > 0 && lossPct <= MAX_PLAUSIBLE_LOSS_PCT ? lossPct : null;
+  const isSignificant = lossPct - vehicle.chargingLossPct >= Math.max(MIN_CHANGE_PCT, marginPct);
+  return isSignificant && lossPct <= MAX_PLAUSIBLE_LOSS_PCT ? lossPct : null;
 }

@@ -46,7 +46,7 @@ export const range = {
     dry: 'Calm and dry',
     wet: 'Windy or wet',
   },
-  consumption: 'Expected consumption',
+  consumption: 'Consumption',
   wearIncluded: 'Your log already shows the battery’s wear, so its health of {{health}} is not applied again.',
   simple: 'Simple estimate',
   simpleFromMedian: 'The median of up to 10 of your latest rides, with fixed factors and the battery’s health.',
@@ -56,11 +56,11 @@ export const range = {
 export const battery = {
   enteredHealth: 'Health, as you entered it',
   cycles: 'Equivalent full cycles',
-  usableWhenNew: 'Usable capacity when new',
+  usableWhenNew: 'Usable when new',
   sinceReplacement: 'These figures are for the battery that was fitted on {{date}}.',
   observed: 'Observed capacity',
   observedDetail:
-    'Observed capacity is the metered energy of a charge from empty to full, so it includes charging losses. Home and public chargers lose different amounts, and are kept apart. The shaded band is the uncertainty.',
+    'Observed capacity is the metered energy from empty to full. It includes charging losses, which differ between home and public chargers. The shaded band is its uncertainty.',
   sources: { home: 'Home charges', public: 'Public charges', unknown: 'Charges not marked home or public' },
   currentCapacity: 'now {{capacity}}',
   chartEmpty: 'The chart appears once these charges add up to 40% of the battery in one month.',
@@ -74,7 +74,7 @@ export const battery = {
   healthTitle: 'Your charges point to a health of {{health}}',
   healthMessage: 'If health was {{earlyHealth}} at your early charges, a fade of {{fade}} makes it {{health}} now.',
   setHealth: 'Set health to {{health}}',
-  lossTitle: 'Your charges show a charging loss of about {{loss}}',
+  lossTitle: 'Charging loss looks like {{loss}}',
   lossMessage:
     'The meter counts more than the battery holds. With the loss set, new charges that you log without kWh get a truer energy and cost.',
   setLoss: 'Set charging loss to {{loss}}',

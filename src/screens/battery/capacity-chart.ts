@@ -32,7 +32,7 @@ export function buildCapacityChart(
     detail: t('battery.currentCapacity', { capacity: formatCapacityWithMargin(formatter, current) }),
     points: points.map((point) => ({
       label: formatter.formatMonth(getMonthKey(point.localDate)),
-      axisLabel: formatter.formatDate(point.localDate, { month: 'short', year: '2-digit' }),
+      axisLabel: formatter.formatDate(point.localDate, { month: 'short', year: 'numeric' }),
       value: point.capacityKwh,
       valueLabel: formatCapacityWithMargin(formatter, point),
       position: convertToEpochDay(point.localDate),

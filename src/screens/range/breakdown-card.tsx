@@ -44,7 +44,7 @@ function Breakdown({ estimate, conditions, batteryPct }: BreakdownProps): ReactN
         <FigureRow
           key={name}
           label={t(`range.factors.${name}`)}
-          value={t(factorKey, { value: formatNumber(factor, 2) })}
+          value={t(factorKey, { value: formatNumber(factor, 2, 3) })}
         />
       ))}
       <Divider />

@@ -61,7 +61,13 @@ export function RangeCalculator({ context }: { context: RangeContext }): ReactNo
     >
       <EstimateCard estimate={headline} learned={model.learned} batteryPct={batteryPct} />
       <BatteryGrid gaugeBars={gaugeBars}>
-        <BatteryInput control={control} name="batteryPct" label={t('common.battery')} gaugeBars={gaugeBars} />
+        <BatteryInput
+          control={control}
+          name="batteryPct"
+          label={t('common.battery')}
+          gaugeBars={gaugeBars}
+          isAfterCharge
+        />
         <NumberInput control={control} name="tripKm" label={t('range.trip')} isOptional unit={formatter.distanceUnit} />
       </BatteryGrid>
       {batteryPct !== null && tripKm > 0 && (
