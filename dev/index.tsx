@@ -8,6 +8,7 @@ import { createDatabasePort } from '@/sqlite/database-port';
 import type { Ports } from '@/state/ports';
 
 import { installBackButton } from './back-button';
+import { measurePlainInsert } from './plain-insert';
 import { SampleBar } from './sample/sample-bar';
 import { SingleTab } from './single-tab';
 import { loadChartEngine } from './stand-ins/chart-engine';
@@ -38,5 +39,6 @@ function Preview(): ReactNode {
   );
 }
 
+window.measurePlainInsert = measurePlainInsert;
 installBackButton();
 registerRootComponent(Preview);
