@@ -99,6 +99,10 @@ test('an export restores an import that was undone later', async ({ app, page })
   await app.getRow('Undo the last import').click();
   await app.answerDialog('Undo import');
   await expect(app.getRow('Undo the last import')).toBeHidden();
-  await chooseFile(app, { name: download.suggestedFilename(), mimeType: 'application/zip', buffer: readFileSync(await download.path()) });
+  await chooseFile(app, {
+    name: download.suggestedFilename(),
+    mimeType: 'application/zip',
+    buffer: readFileSync(await download.path()),
+  });
   await expect(app.getGroup('To be added')).toHaveText(expectedTotals);
 });

@@ -20,6 +20,10 @@ test.each([
   ['Date,kWh,Price\n2026-03-01,30,0.28', { kind: 'charge', pricePerKwh: 0.28, cost: 8.4 }],
   ['Date,kWh,Price\n2026-03-01,30,8.4', { kind: 'charge', pricePerKwh: null, cost: 8.4 }],
   ['Date,Meter start (kWh),Solar %,Energy\n2026-03-01,900,40,12', { energyKwh: 12, startPct: null, endPct: null }],
+  ['Date,Mileage\n2026-03-01,12\n2026-03-02,8\n2026-03-03,11', { kind: 'ride', distanceKm: 12 }],
+  ['Date,Mileage\n2026-03-01,120\n2026-03-02,128\n2026-03-03,139', { kind: 'reading', odometerKm: 120 }],
+  ['Date,km,kWh\n2026-03-01,12000,30\n2026-03-02,12250,30', { kind: 'charge', odometerKm: 12000 }],
+  ['Date,km,Energy used (kWh),Cost\n2026-03-01,100,18,5.4', { kind: 'ride', energyKwh: 18 }],
   ['Day,Start km,End km\n2026-03-01,1200,1220', { kind: 'ride', distanceKm: 20, endOdometerKm: 1220 }],
   ['Date,Range (km),Speed (km/h),Trip (km),Wh/km,Wh\n2026-03-01,80,22,20,10,200', { distanceKm: 20, energyKwh: 0.2 }],
   ['Date,miles,Temp (°F),Mode\n2026-03-01,10,41,Eco', { kind: 'ride', temperatureBand: 'cold', mode: 'eco' }],
@@ -39,6 +43,22 @@ test.each([
   expect(await readFirstRecord(text)).toMatchObject(expected);
 });
 
+test('a table that names the kind of each row gives several kinds', async () => {
+  const { records } = await dryRun([
+    'Date,Type,km,kWh,Cost',
+    '2026-03-01,Ride,20,3,',
+    '2026-03-02,Charge,,30,9',
+    '2026-03-03,Service,,,80',
+    '2026-03-04,Toll,,,2',
+  ]);
+  expect(records.map((record) => record.kind)).toEqual(['ride', 'charge', 'job', 'expense']);
+});
+
+test('a quantity is energy only in the rows whose unit is kWh', async () => {
+  const result = await dryRun(['Date,Quantity,Unit,Cost', '2026-03-01,12,kWh,4', '2026-03-02,40,L,70']);
+  expect(result).toMatchObject({ charges: { rows: 1, kwh: 12 }, skipped: [{ reason: 'notElectric' }] });
+});
+
 test('a ride of over 2,000 km is skipped', async () => {
   expect(listReasons(await dryRun(['Date,km', '2026-03-01,2001']))).toEqual(['distanceTooLong']);
 });
@@ -46,6 +66,10 @@ test('a ride of over 2,000 km is skipped', async () => {
 test('a zero-kWh session and a totals row are skipped', async () => {
   const lines = ['Charger,Start,Energy (kWh)', 'Garage,2026-03-01 08:00,0', 'Garage,2026-03-02 08:00,9', 'Total,,9'];
   expect(listReasons(await dryRun(lines))).toEqual(['noEnergy', 'total']);
+});
+
+test.each(['March total,60,', '2026-03-31,60,Monthly total'])('%s is a totals row', async (line) => {
+  expect(listReasons(await dryRun(['Date,kWh,Note', '2026-03-01,60,Total brownout', line]))).toEqual(['total']);
 });
 
 test('assigning a column takes it from the field that had it', () => {

@@ -43,6 +43,12 @@ describe('numbers', () => {
     expect(await readCosts(['1.249'], { decimalMark: ',' })).toEqual([1249]);
   });
 
+  test('an odometer that looks grouped against the other columns raises a question', async () => {
+    expect(listQuestionIds(await dryRun(['Date;Odometer (km);kWh', '2026-03-01;34,215;40,8']))).toEqual([
+      'decimalMark',
+    ]);
+  });
+
   test('an unreadable optional value is unknown, and reported', async () => {
     const { records } = await dryRun(['Date,kWh,Cost', '2026-03-01,30,🟢', '2026-03-02,30,9']);
     expect(records[0]).toMatchObject({ cost: null, ignoredFields: ['cost'] });

@@ -2,6 +2,9 @@ export const RECORD_KINDS = ['rides', 'charges', 'readings', 'jobs', 'expenses']
 /** Named after the table that stores the record. */
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
+/** In a `mixed` table, each row names its own kind in the `category` column. */
+export type TableKind = RecordKind | 'mixed';
+
 /** The fields that an owner can map by hand, the essential ones first. `odometer` and `endPct` hold after the event. */
 export const MAPPABLE_FIELDS = {
   rides: [
@@ -42,9 +45,26 @@ export const MAPPABLE_FIELDS = {
   readings: ['date', 'odometer', 'time', 'endPct', 'vehicle'],
   jobs: ['date', 'title', 'time', 'cost', 'currency', 'odometer', 'category', 'note', 'vehicle'],
   expenses: ['date', 'cost', 'time', 'currency', 'category', 'title', 'odometer', 'note', 'vehicle'],
-} as const satisfies Record<RecordKind, readonly string[]>;
+  mixed: [
+    'date',
+    'category',
+    'time',
+    'distance',
+    'odometer',
+    'startPct',
+    'endPct',
+    'energy',
+    'cost',
+    'price',
+    'currency',
+    'location',
+    'title',
+    'note',
+    'vehicle',
+  ],
+} as const satisfies Record<TableKind, readonly string[]>;
 
-export type MappableField = (typeof MAPPABLE_FIELDS)[RecordKind][number];
+export type MappableField = (typeof MAPPABLE_FIELDS)[TableKind][number];
 
 /** What a column can mean. Only a declared format uses the fields that are not mappable. */
 export type Field = MappableField | 'timestamp' | 'country' | 'activity';
@@ -54,7 +74,7 @@ export type ColumnIndexes = Partial<Record<Field, number[]>>;
 
 export interface Mapping {
   /** Null leaves the table out. */
-  kind: RecordKind | null;
+  kind: TableKind | null;
   columns: ColumnIndexes;
 }
 

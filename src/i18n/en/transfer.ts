@@ -12,7 +12,7 @@ export const importing = {
   introMessage: 'Choose a CSV, TSV or Excel file, or a ZIP of them. You see what it holds before anything is added.',
   chooseFile: 'Choose file',
   chooseAnother: 'Choose another file',
-  sourcesTitle: 'Read with no setting up',
+  sourcesTitle: 'Recognised automatically',
   sources:
     'ChargePoint, Drivvo, evcc, Fuelio, go-e, Hyundai/Kia Connect monitor, LubeLogger, MyŠkoda, openWB, Polestar, Spritmonitor, Strava, Tesla, TeslaMate, Tessie, Volkswagen, Volvo and this app’s own export.',
   otherSources: 'Any other table with dates works too: you say which column is which.',
@@ -72,7 +72,9 @@ export const importQuestions = {
 export const importMapping = {
   title: 'Columns',
   adjust: 'Adjust columns',
+  position: '{{sheet}}, from line {{line}}',
   kind: 'The rows are',
+  mixed: 'Of several kinds, by category',
   notUsed: 'Not in the file',
   column: 'Column {{number}}',
   fields: {

@@ -39,7 +39,7 @@ export function ExportButton({ query, tables, isStale }: ExportButtonProps): Rea
         label={t('exporting.submit')}
         icon={Share}
         isDisabled={tables.length === 0 || isStale || isExporting}
-        onPress={() => buildFile().then((file) => file && exportFile(() => file))}
+        onPress={() => exportFile(buildFile)}
       />
       {tables.length > 0 && (
         <Caption align="center">

@@ -59,8 +59,8 @@ function ReviewForm({ file, vehicles, onChooseFile }: ImportReviewProps & { vehi
               onChange={updateRequest}
             />
             <TotalsCard preview={preview} />
-            <FirstRecordsCard records={preview.newRecords} />
             <MappingCards tables={request.tables} onChange={(tables) => updateRequest({ tables })} />
+            <FirstRecordsCard records={preview.newRecords} />
             <SkippedRowsCard rows={preview.skipped} fileName={file.name} />
             <IgnoredValuesCard records={preview.newRecords} fileName={file.name} />
           </>

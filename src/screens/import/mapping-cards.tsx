@@ -15,7 +15,13 @@ const ESSENTIAL_FIELD_COUNT = 2;
 const EXAMPLE_ROW_COUNT = 50;
 const MAX_EXAMPLE_LENGTH = 24;
 
-function MappingCard({ table, onChange }: { table: Table; onChange(mapping: Mapping): void }): ReactNode {
+interface MappingCardProps {
+  table: Table;
+  isOnlyTable: boolean;
+  onChange(mapping: Mapping): void;
+}
+
+function MappingCard({ table, isOnlyTable, onChange }: MappingCardProps): ReactNode {
   const { t } = useTranslation();
   const { sheet, headers, rows, mapping } = table;
   // Fields keep their position while they are edited.
@@ -26,6 +32,7 @@ function MappingCard({ table, onChange }: { table: Table; onChange(mapping: Mapp
 
   const kindOptions = [
     ...RECORD_KINDS.map((value) => ({ value, label: t(`transfer.kinds.${value}`) })),
+    { value: 'mixed' as const, label: t('importMapping.mixed') },
     { value: null, label: t('importQuestions.leaveOut') },
   ];
   const exampleRows = rows.slice(0, EXAMPLE_ROW_COUNT);
@@ -55,7 +62,10 @@ function MappingCard({ table, onChange }: { table: Table; onChange(mapping: Mapp
   }
 
   return (
-    <Card title={t('importMapping.title')} detail={sheet.name}>
+    <Card
+      title={t('importMapping.title')}
+      detail={isOnlyTable ? undefined : t('importMapping.position', { sheet: sheet.name, line: rows[0]?.line ?? 1 })}
+    >
       <Select
         label={t('importMapping.kind')}
         options={kindOptions}
@@ -84,6 +94,7 @@ export function MappingCards({
     <MappingCard
       key={index}
       table={table}
+      isOnlyTable={tables.length === 1}
       onChange={(mapping) => onChange(tables.map((other) => (other === table ? { ...table, mapping } : other)))}
     />
   ));

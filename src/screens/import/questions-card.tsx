@@ -8,9 +8,9 @@ import type { ImportPreview, ImportRequest } from '@/logbook/import/preview-impo
 import { useSettings } from '@/state/settings';
 import { Card } from '@/ui/card';
 import { CheckboxRow } from '@/ui/checkbox-row';
+import { ChipGroup } from '@/ui/chip-group';
 import type { Option } from '@/ui/choice';
 import { Field } from '@/ui/field';
-import { SegmentedControl } from '@/ui/segmented-control';
 import { TextField } from '@/ui/text-field';
 
 import { getDistanceUnitOptions } from '../shared/options';
@@ -58,7 +58,7 @@ export function QuestionsCard({ preview, request, vehicles, rates, onChange }: Q
       />
       {[...findings.questions].map(([id, example]) => (
         <Field key={id} label={t(`importQuestions.${id}`)} hint={t('importQuestions.example', { example })}>
-          <SegmentedControl
+          <ChipGroup
             label={t(`importQuestions.${id}`)}
             options={getAnswerOptions(id, t)}
             value={answers[id] ?? null}

@@ -1,5 +1,6 @@
 import type { ExpenseCategory } from '@/domain/expense';
 
+import type { RecordKind } from '../fields';
 import { foldText } from './text';
 
 /** Patterns for folded text, each with its meaning. The first match wins. */
@@ -21,6 +22,14 @@ export const IS_HOME_KEYWORDS: Keywords<boolean> = [
   [/^(?:public|offentlich|dc)\b|supercharger/, false],
 ];
 
+export const KIND_KEYWORDS: Keywords<RecordKind> = [
+  [/^(?:rides?|trips?|drives?|journeys?|fahrt)$/, 'rides'],
+  [/^(?:(?:home |public |fast )?charg(?:e|ing)|laden|ladung|ladevorgang)$/, 'charges'],
+  [/^(?:readings?|odometer)$/, 'readings'],
+  [/^(?:service|maintenance|repair|wartung|reparatur)$/, 'jobs'],
+  [/^(?:expenses?|insurance|parking|tax|ausgabe|versicherung)$/, 'expenses'],
+];
+
 export const CATEGORY_KEYWORDS: Keywords<ExpenseCategory> = [
   [/insur|versicher|assurance|seguro|verzeker|assicura/, 'insurance'],
   [/\bpark(?!ing brake)|\btolls?\b|maut|\btax|steuer\b|\bfines?\b|wash\b|wasche/, 'other'],
@@ -32,23 +41,25 @@ export const CATEGORY_KEYWORDS: Keywords<ExpenseCategory> = [
 ];
 
 /** The kinds of cost row that are not running costs. */
-export const NON_EXPENSE_KEYWORDS: Keywords<'purchasePrice' | 'income' | 'reminder' | 'template' | 'total'> = [
+export const NON_EXPENSE_KEYWORDS: Keywords<'purchasePrice' | 'income' | 'reminder' | 'template'> = [
   [/purchase price|^(?:(?:vehicle|car|e?-?bike|scooter) )?purchase$/, 'purchasePrice'],
   [/kaufpreis|^(?:fahrzeug|auto)?kauf$|^anschaffung|prix d.achat|precio de compra/, 'purchasePrice'],
   [/^(?:income|einnahmen?|sales? price|selling price)$/, 'income'],
   [/^(?:reminder|erinnerung)\b/, 'reminder'],
   [/^(?:template|vorlage)$/, 'template'],
-  [/^(?:(?:sub|grand )?totals?|summe|gesamt)$/, 'total'],
 ];
 
 const ELECTRICITY = /ele[ck]?t+r|strom|stroom|kwh|\b(?:ac|dc|ev|el|prad)\b|sahko|электр/;
-const TOTAL =
-  /^(?:(?:sub|grand )?tota+l[se]?|sum|summa|(?:zwischen|gesamt)?summe|(?:ins)?gesamt|average|durchschnitt)\b/;
+const TOTAL = /\b(?:(?:sub)?tota+l[se]?|sum|summa|(?:zwischen|gesamt)?summe|(?:ins)?gesamt|average|durchschnitt)\b/;
 
 export function isElectricity(fuelName: string): boolean {
   return ELECTRICITY.test(foldText(fuelName));
 }
 
 export function isTotalLabel(text: string): boolean {
+  return /^(?:(?:sub|grand |monthly )?totals?|summe|gesamt):?$/i.test(text);
+}
+
+export function mentionsTotal(text: string): boolean {
   return TOTAL.test(foldText(text));
 }

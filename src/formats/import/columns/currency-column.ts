@@ -1,5 +1,6 @@
 import { findCountryCurrency, findCurrency, findHeaderCurrency } from '../cells/currency';
 import { parseNumberCell } from '../cells/number';
+import { foldText } from '../cells/text';
 import type { Row } from '../sheets/sheet';
 import { findUnitCurrency } from './measure-column';
 import { memoize } from './memoize';
@@ -15,7 +16,9 @@ export function createRateReader({ table, currency, answers, findings }: TableCo
     (table.source?.format.isLiteral ? getHeader(table, 'cost')?.qualifier : undefined);
   const getUnitCurrency = memoize((unit: string) => findUnitCurrency(unit, currency));
   const getNamedCurrency = memoize((name: string) =>
-    name === '' ? undefined : (findCurrency(name, currency) ?? name.toUpperCase().slice(0, MAX_CURRENCY_LENGTH)),
+    name === ''
+      ? undefined
+      : (findCurrency(name, currency) ?? foldText(name).toUpperCase().slice(0, MAX_CURRENCY_LENGTH)),
   );
   const getCountryCurrency = memoize(findCountryCurrency);
   const readCountryCurrency = (row: Row): string | undefined =>

@@ -33,7 +33,7 @@ type NumberResolver = (number: NumberCell, cell: Cell, factor: number) => number
 
 /**
  * Settles cells such as `7.491` by the rest of their column, then by what is plausible, then by the other columns.
- * An amount of money that is still in doubt raises a question.
+ * A question is raised when those disagree, or when an amount of money is still in doubt.
  */
 export function createNumberResolver(table: Table, field: Field, index: number, context: ReadContext): NumberResolver {
   const getColumnMark = memoize(() =>
@@ -46,14 +46,17 @@ export function createNumberResolver(table: Table, field: Field, index: number, 
   function resolveAmbiguous({ values }: NumberCell, cell: Cell, factor: number): number {
     const [fractional, grouped] = String(cell).includes(',') ? [values[','], values['.']] : [values['.'], values[',']];
     if (table.source?.format.isLiteral) return fractional;
-    if (Math.abs(grouped * factor) > (MAX_PLAUSIBLE_VALUES[field] ?? Infinity) && !getColumnMark()) return fractional;
-    const mark = getColumnMark() ?? getTableMark();
-    if (mark) return values[mark];
-    if (field === 'cost') {
-      return getCurrencyDigits(context.currency) === 0 ? grouped : values[askQuestion(context, 'decimalMark', cell)];
-    }
-    // Odometers, metres and Wh are not measured to a thousandth.
-    return field === 'odometer' || field === 'startOdometer' || Math.abs(factor) < 1 ? grouped : fractional;
+    const columnMark = getColumnMark();
+    if (columnMark) return values[columnMark];
+    if (Math.abs(grouped * factor) > (MAX_PLAUSIBLE_VALUES[field] ?? Infinity)) return fractional;
+
+    // Odometers, metres, Wh and yen are rarely given to a thousandth.
+    const isUsuallyWhole =
+      field === 'cost' ? getCurrencyDigits(context.currency) === 0 : /odometer/i.test(field) || Math.abs(factor) < 1;
+    const tableMark = getTableMark();
+    if (isUsuallyWhole && (!tableMark || values[tableMark] === grouped)) return grouped;
+    if (!isUsuallyWhole && tableMark) return values[tableMark];
+    return isUsuallyWhole || field === 'cost' ? values[askQuestion(context, 'decimalMark', cell)] : fractional;
   }
 
   return (number, cell, factor) =>

@@ -21,6 +21,16 @@ function orientOldestFirst(records: ImportRecord[]): ImportRecord[] {
   return isNewestFirst ? records.reverse() : records;
 }
 
+/** The `records` from other files of an archive that have the vehicle and the dates of `candidates`. */
+function findOverlap(records: ImportRecord[], candidates: ImportRecord[]): ImportRecord[] {
+  const [first] = candidates;
+  const dates = new Set(candidates.map(({ moment }) => moment.localDate));
+  return records.filter(
+    ({ vehicle, sheet, moment }) =>
+      vehicle === first?.vehicle && sheet.fileName !== first.sheet.fileName && dates.has(moment.localDate),
+  );
+}
+
 /** Turns the rows of `tables` into records. Every row becomes a record, or is listed in `skipped`. */
 export async function readRecords(
   tables: readonly Table[],
@@ -55,12 +65,8 @@ export async function readRecords(
   }
 
   for (const table of tables) {
-    for (const [vehicle, candidates] of groupBy(await readTable(table), (record) => record.vehicle)) {
-      // An archive can hold exports that overlap.
-      const known = records.filter(
-        (record) => record.vehicle === vehicle && record.sheet.fileName !== table.sheet.fileName,
-      );
-      const duplicates = await findDuplicates(known, candidates, () => countRows(0));
+    for (const candidates of groupBy(await readTable(table), (record) => record.vehicle).values()) {
+      const duplicates = await findDuplicates(findOverlap(records, candidates), candidates, () => countRows(0));
       for (const candidate of candidates) {
         if (duplicates.has(candidate))
           skipped.push({ sheet: candidate.sheet, line: candidate.line, reason: 'duplicate' });

@@ -1,12 +1,12 @@
 import { MAX_NAME_LENGTH } from '@/domain/fields';
 import type { Moment } from '@/domain/moment';
 
-import { isTotalLabel } from '../cells/keywords';
+import { isTotalLabel, KIND_KEYWORDS, matchKeyword, mentionsTotal } from '../cells/keywords';
 import { convertToLabel, foldText } from '../cells/text';
 import { memoize } from '../columns/memoize';
 import { createValuesReader, type RowValues } from '../columns/row-values';
 import type { TableContext } from '../columns/table-context';
-import type { RecordKind } from '../fields';
+import type { RecordKind, TableKind } from '../fields';
 import type { Row } from '../sheets/sheet';
 import { readCharge } from './read-charge';
 import { readCost } from './read-cost';
@@ -16,11 +16,20 @@ import { VIN_MASK, type FileVehicle, type ImportRecord, type RecordContent, type
 
 /** Each vehicle is a question to the owner. */
 const MAX_VEHICLE_COUNT = 50;
-const VIN = /\b(?=[a-z]*\d)[a-z\d]{7,}([a-z\d]{4})\b/gi;
+const VIN = /\b(?=[a-z]*\d)[a-z\d]{11,}([a-z\d]{4})\b/gi;
 const ELECTRIC_ACTIVITY = /\be[- ]?(?:mountain ?)?(?:bike|rad|fiets|mtb)|ele[ck]?t+ri/;
 
-function readContent(kind: RecordKind, values: RowValues, moment: Moment): RecordContent | SkipReason {
+function getMixedRowKind(values: RowValues): RecordKind {
+  const namedKind = matchKeyword(KIND_KEYWORDS, values.getText('category'));
+  if (namedKind) return namedKind;
+  if (values.getText('distance') !== '') return 'rides';
+  return values.getText('energy') === '' ? 'expenses' : 'charges';
+}
+
+function readContent(kind: TableKind, values: RowValues, moment: Moment): RecordContent | SkipReason {
   switch (kind) {
+    case 'mixed':
+      return readContent(getMixedRowKind(values), values, moment);
     case 'rides':
       return readRide(values);
     case 'charges':
@@ -33,13 +42,20 @@ function readContent(kind: RecordKind, values: RowValues, moment: Moment): Recor
   }
 }
 
+// The location is not checked, because Total is also a brand of charging station.
+function isDatedTotal(values: RowValues): boolean {
+  return (
+    !values.isLiteral && (['category', 'title', 'note'] as const).some((field) => isTotalLabel(values.getText(field)))
+  );
+}
+
 function explainMissingDate(row: Row, values: RowValues): SkipReason {
-  if (row.cells.some((cell) => isTotalLabel(String(cell)))) return 'total';
+  if (row.cells.some((cell) => mentionsTotal(String(cell)))) return 'total';
   return values.traits.skipReason ?? (values.getText('date') === '' ? 'noDate' : 'invalidDate');
 }
 
 /** Returns a function that turns a row of `context.table` into a record of `tableKind`, or gives the reason it cannot. */
-export function createRowReader(context: TableContext, tableKind: RecordKind): (row: Row) => ImportRecord | SkipReason {
+export function createRowReader(context: TableContext, tableKind: TableKind): (row: Row) => ImportRecord | SkipReason {
   const { table, defaults, answers, findings, now } = context;
   const readValues = createValuesReader(context);
 
@@ -68,6 +84,7 @@ export function createRowReader(context: TableContext, tableKind: RecordKind): (
     const moment = values.getMoment();
     if (!moment) return explainMissingDate(row, values);
     if (values.traits.skipReason) return values.traits.skipReason;
+    if (isDatedTotal(values)) return 'total';
     if (table.mapping.columns.activity && !isActivityIncluded(values.getText('activity'))) return 'otherActivity';
 
     const content = readContent(values.traits.kind ?? tableKind, values, moment);

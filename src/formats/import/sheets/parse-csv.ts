@@ -1,13 +1,11 @@
 import Papa from 'papaparse';
 
 import { ImportError } from '../import-error';
-import { checkRowCount } from '../limits';
+import { checkRawRowCount } from '../limits';
 import { createRow, type Row } from './sheet';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
-/** Title and header rows do not count towards the row limit, which is checked exactly once they are known. */
-const MAX_NON_DATA_ROW_COUNT = 1000;
 
 // Papa's own guess wants rows of equal width, so title rows and sections make it split at decimal commas.
 function chooseDelimiter(text: string): string {
@@ -46,7 +44,7 @@ export function parseCsv(text: string): Row[] {
       }
       const row = createRow(line, cells, (cell) => cell.trim());
       if (row) rows.push(row);
-      checkRowCount(rows.length - MAX_NON_DATA_ROW_COUNT);
+      checkRawRowCount(rows.length);
       line += 1 + lineBreakCount;
     },
   });

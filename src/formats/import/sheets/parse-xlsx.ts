@@ -1,9 +1,12 @@
-import { zipSync, type Unzipped } from 'fflate';
+import { strFromU8, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+
+import { sumBy } from '@/domain/collections';
 
 import { UNIX_EPOCH_SERIAL } from '../cells/date';
 import type { Cell } from '../cells/text';
 import { formatSeconds, SECONDS_PER_DAY } from '../cells/time';
+import { checkRawRowCount } from '../limits';
 import { createRow, type Sheet } from './sheet';
 
 /** The serial number of 1904-01-01, from which some workbooks count. */
@@ -21,8 +24,16 @@ function convertValue(value: unknown): Cell {
   return typeof value === 'number' ? value : String(value ?? '').trim();
 }
 
+/** Counts the rows that hold a value, in a fraction of the time that parsing `xml` takes. */
+function countFilledRows(xml: Uint8Array): number {
+  return strFromU8(xml)
+    .split('</row>')
+    .filter((row) => /<\/(?:v|is)>/.test(row)).length;
+}
+
 /** `parts` are the unzipped entries of the workbook `fileName`. */
 export async function parseXlsx(fileName: string, parts: Unzipped): Promise<Sheet[]> {
+  checkRawRowCount(sumBy(Object.values(parts), countFilledRows));
   // The library inflates a large entry in a Worker, which Hermes lacks. It reads an uncompressed entry directly.
   const worksheets = await readXlsxFile(zipSync(parts, { level: 0 }));
   return worksheets.map(({ sheet, data }) => ({

@@ -60,7 +60,7 @@ export const fuelio: Format = {
   layouts: [
     {
       kind: 'charges',
-      signature: ['Data|Date', 'Odo', 'Full', 'Missed|FuelType|VolumePrice'],
+      signature: ['Data|Date', 'Full', 'Missed|FuelType|VolumePrice'],
       columns: {
         date: 'Data|Date',
         odometer: 'Odo',

@@ -20,7 +20,7 @@ export interface GuessRule {
 const START =
   /start|begin|\bfrom\b|before|initial|anfang|\bvon\b|\bvor|debut|inici|inizi|depart|abfahrt|plug(?:ged)? in/;
 const END =
-  /\bend|ende\b|stop|finish|\bto\b|after|\bfin(?:al|e)?\b|\bbis\b|\bnach(?:her)?\b|arriv|ankunft|\beind|slut|unplug/;
+  /\bend|ende\b|stop|finish|\bto\b|after|\bfin(?:al|e)?\b|\bbis\b|\bnach(?:her)?\b|arriv|ankunft|\beind|slut|unplug|plug(?:ged)? out/;
 const DATE = /\bdat[aeo]\b|datum|fecha|\bday\b|\btag\b|\bwhen\b|time ?stamp|created|zeitpunkt/;
 const TIME = /time|zeit|heure|\bhora\b|\bora\b|tijd|\btid\b/;
 const DURATION =
@@ -101,6 +101,7 @@ export const GUESS_RULES: readonly GuessRule[] = [
   { field: 'windOrRain', types: ['text', 'number'], required: [/^(?:wind or rain|rain|wet)$/] },
 
   { field: 'fuel', types: TEXT, required: [/fuel|kraftstoff|\bunit\b|einheit|type/], value: FUEL_NAME },
+  { field: 'fuel', types: TEXT, required: [/fuel|kraftstoff|^unit$|einheit/], value: /^(?:ele[ck]tr|strom$|kwh$)/ },
   { field: 'currency', types: TEXT, required: [/currency|wa?e?hrung|devise|valuta|moneda/] },
   {
     field: 'vehicle',
@@ -137,3 +138,10 @@ export const GUESS_RULES: readonly GuessRule[] = [
     required: [/\bnot[ae]s?\b|comment|remark|memo|notiz|merk[ui]ng|kommentar|purpose|zweck/],
   },
 ];
+
+/** A bare quantity can be read as energy only where a fuel column tells kWh from litres. */
+export const FUEL_QUANTITY_RULE: GuessRule = {
+  field: 'energy',
+  types: NUMBER,
+  required: [/quantity|\bqty\b|volume|menge|amount/],
+};

@@ -5,10 +5,11 @@ import { checkFileSize, checkRowCount } from '../limits';
 import { readSheets } from '../sheets/read-sheets';
 import type { NamedBytes, Sheet } from '../sheets/sheet';
 import { guessColumns } from './guess-columns';
+import { guessGrid } from './guess-grid';
+import { guessMapping } from './guess-mapping';
 import { GUESS_RULES } from './guess-rules';
-import { guessGrid, guessMapping } from './guess-table';
 import { matchLayout, type LayoutMatch } from './match-layout';
-import { createGrid, splitSections, type Section } from './sections';
+import { splitSections, type Section } from './sections';
 import { createCellLookup, type Table } from './table';
 
 function createDeclaredTable(sheet: Sheet, sections: Section[], match: LayoutMatch): Table {
@@ -16,7 +17,7 @@ function createDeclaredTable(sheet: Sheet, sections: Section[], match: LayoutMat
   // A column that the exporter has renamed is looked for as in an unknown table.
   const rules = GUESS_RULES.filter(({ field, isWeak }) => field in layout.columns && !isWeak);
   const columns = guessColumns(grid, rules, match.columns);
-  const properties = createGrid(sections.find(({ title }) => format.propertiesSection?.test(title))?.rows ?? [], 0);
+  const properties = guessGrid(sections.find(({ title }) => format.propertiesSection?.test(title))?.rows ?? []);
   return {
     ...grid,
     sheet,

@@ -1,0 +1,86 @@
+import { getMedian } from '@/domain/collections';
+import { MAX_RIDE_KM } from '@/domain/ride';
+
+import { KIND_KEYWORDS, matchKeyword } from '../cells/keywords';
+import { parseNumberCell } from '../cells/number';
+import { extractWords } from '../cells/text';
+import type { ColumnIndexes, Field, Mapping, TableKind } from '../fields';
+import { guessColumns } from './guess-columns';
+import { FUEL_QUANTITY_RULE, GUESS_RULES } from './guess-rules';
+import { sampleColumn, type Grid } from './table';
+
+const CHARGING_WORDS = /(?<!of )charg|\blade(?!stand|zustand)|geladen|added/;
+const RIDING_WORDS = /\bused\b|consum|verbrauch|start odo/;
+const SERVICE_WORDS = /service|\bwork|\bjob\b|maint|repair|wartung|werkstatt|arbeit/;
+
+function sampleNumbers({ rows }: Grid, indexes: number[] = []): number[] {
+  const numbers = indexes.flatMap((index) => sampleColumn(rows, index)).flatMap((cell) => parseNumberCell(cell) ?? []);
+  return numbers.map(({ values }) => Math.min(values['.'], values[',']));
+}
+
+/** NaN when `field` is not mapped, so that every comparison with it is false. */
+function getMedianValue(grid: Grid, columns: ColumnIndexes, field: Field): number {
+  return getMedian(sampleNumbers(grid, columns[field])) ?? NaN;
+}
+
+function getHeaderWords({ headers }: Grid, indexes: number[] = []): string {
+  return indexes.map((index) => headers[index]?.words).join(' ');
+}
+
+/** `km` and `Mileage` can each name a distance or an odometer, and only their values tell which. */
+function settleDistanceColumn(grid: Grid, columns: ColumnIndexes): ColumnIndexes {
+  const { distance, odometer, ...otherColumns } = columns;
+  if (distance && odometer) return columns;
+  const values = sampleNumbers(grid, distance ?? odometer);
+  if (values.length < 2) return columns;
+  if (distance) return Math.min(...values) > MAX_RIDE_KM ? { ...otherColumns, odometer: distance } : columns;
+
+  const directions = new Set(values.map((value, index) => Math.sign(value - (values[index - 1] ?? value))));
+  const isDistance = directions.has(1) && directions.has(-1) && Math.max(...values) <= MAX_RIDE_KM;
+  return isDistance && getHeaderWords(grid, odometer).startsWith('mileage')
+    ? { ...otherColumns, distance: odometer }
+    : columns;
+}
+
+function hasMixedKinds({ rows }: Grid, { category = [], distance, energy }: ColumnIndexes): boolean {
+  const names = category.flatMap((index) => sampleColumn(rows, index));
+  const kinds = new Set(names.flatMap((name) => matchKeyword(KIND_KEYWORDS, String(name)) ?? []));
+  return kinds.size > 1 && (distance ?? energy) !== undefined;
+}
+
+function guessKind(grid: Grid, columns: ColumnIndexes, title: string): TableKind | null {
+  if (hasMixedKinds(grid, columns)) return 'mixed';
+  const words = [extractWords(title), ...grid.headers.map((header) => header.words)].join(' ');
+  const levelChange = getMedianValue(grid, columns, 'endPct') - getMedianValue(grid, columns, 'startPct');
+  const hasDistance = columns.distance ?? (columns.startOdometer && columns.odometer);
+  if (levelChange > 0) return 'charges';
+  if (hasDistance && levelChange <= 0) return 'rides';
+  // A charging log often has the distance since the last charge.
+  const isPaidFor = (columns.cost ?? columns.price) && !RIDING_WORDS.test(words);
+  if (columns.energy && (!hasDistance || isPaidFor || CHARGING_WORDS.test(words))) return 'charges';
+  if (hasDistance) return 'rides';
+  if (columns.cost && columns.price) return 'charges';
+  if ((columns.title ?? columns.category) && SERVICE_WORDS.test(words)) return 'jobs';
+  if (columns.cost) return 'expenses';
+  return (columns.odometer ?? columns.endPct) ? 'readings' : null;
+}
+
+/** True for a column named `Price` whose values are far too low to be the totals of the charges beside it. */
+function isCostUnitPrice(grid: Grid, columns: ColumnIndexes): boolean {
+  const isNamedPrice = getHeaderWords(grid, columns.cost).startsWith('pr');
+  const isTooLow = getMedianValue(grid, columns, 'cost') < 1 && getMedianValue(grid, columns, 'energy') > 10;
+  return isNamedPrice && isTooLow && !columns.price;
+}
+
+/** The best guess from the headers and values of `grid`, and the `title` of its worksheet or section. */
+export function guessMapping(grid: Grid, title: string): Mapping {
+  const namedColumns = settleDistanceColumn(grid, guessColumns(grid, GUESS_RULES));
+  const columns = namedColumns.fuel ? guessColumns(grid, [FUEL_QUANTITY_RULE], namedColumns) : namedColumns;
+  const kind = guessKind(grid, columns, title);
+  if (kind === 'charges' && isCostUnitPrice(grid, columns)) {
+    columns.price = columns.cost;
+    delete columns.cost;
+  }
+  if ((kind === 'rides' || kind === 'charges') && columns.title) columns.note ??= columns.title;
+  return { kind, columns };
+}
