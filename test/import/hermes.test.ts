@@ -25,9 +25,10 @@ beforeAll(async () => {
   globalThis.Blob = function Blob() {
     throw new Error('Creating blobs from ArrayBuffer is not supported');
   };
-  globalThis.TextDecoder = class {
-    decode() {
-      throw new RangeError('Unknown encoding');
+  globalThis.TextDecoder = class extends TextDecoder {
+    constructor(label = 'utf-8') {
+      if (label !== 'utf-8') throw new RangeError(`Unknown encoding: ${label}`);
+      super(label);
     }
   };
   jest.resetModules();

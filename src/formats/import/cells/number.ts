@@ -14,18 +14,22 @@ export interface NumberCell {
   unit: string;
 }
 
-// Most cells are plain and unambiguous, and skip the general rules.
-const PLAIN_NUMBER = /^-?\d+(?:([.,])(?:\d{1,2}|\d{4,}))?$/;
+// Most cells match one of these two, and skip the general rules, which are much slower.
+const PLAIN_NUMBER = /^-?\d+(?:([.,])\d+)?$/;
+const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_WITH_UNIT = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:e([-+]?\d+))?(?:[.,]-*)?(\D*)$/iu;
 const MINUS_SIGN = /^[^\p{L}]*[-−–]|[-−–]\s*$/u;
 const MAX_NUMBER_LENGTH = 60;
+
+function getOtherMark(mark: DecimalMark): DecimalMark {
+  return mark === ',' ? '.' : ',';
+}
 
 function findDecimalMark(digits: string): DecimalMark | null {
   const lastMark = digits.lastIndexOf(',') > digits.lastIndexOf('.') ? ',' : '.';
   if (!digits.includes(lastMark)) return null;
   const isGroupSeparator = digits.indexOf(lastMark) !== digits.lastIndexOf(lastMark);
-  if (!isGroupSeparator) return lastMark;
-  return lastMark === ',' ? '.' : ',';
+  return isGroupSeparator ? getOtherMark(lastMark) : lastMark;
 }
 
 function parseNumberWithUnit(text: string): NumberCell | null {
@@ -53,10 +57,10 @@ export function parseNumberCell(cell: Cell): NumberCell | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
   const plainMatch = PLAIN_NUMBER.exec(cell);
   if (!plainMatch) return parseNumberWithUnit(cell);
-  const value = Number(cell.replace(',', '.'));
-  return {
-    values: { '.': value, ',': value },
-    decimalMark: (plainMatch[1] as DecimalMark | undefined) ?? null,
-    unit: '',
-  };
+  const mark = plainMatch[1] as DecimalMark | undefined;
+  const value = Number(mark === ',' ? cell.replace(mark, '.') : cell);
+  const values = { '.': value, ',': value };
+  if (!mark || !AMBIGUOUS_NUMBER.test(cell)) return { values, decimalMark: mark ?? null, unit: '' };
+  values[getOtherMark(mark)] = Number(cell.replace(mark, ''));
+  return { values, decimalMark: null, unit: '' };
 }

@@ -51,15 +51,18 @@ function getWallClockMs(date: LocalDate, { secondOfDay }: TimeOfDay): number {
   return Date.parse(date) + secondOfDay * 1000;
 }
 
+const formatMinuteOfDay = memoize((minute: number) => formatSeconds(minute * 60).slice(0, 5));
+
 function formatLocalTime({ secondOfDay }: TimeOfDay): string {
-  return formatSeconds(secondOfDay).slice(0, 5);
+  return formatMinuteOfDay(Math.floor(secondOfDay / 60));
 }
 
 /** Keeps the date and time as written, unless they are in UTC, which says nothing about where the owner was. */
 function createMoment(localDate: LocalDate, time: TimeOfDay, offsetMinutes: number | null): Moment {
   const localTime = formatLocalTime(time);
   if (offsetMinutes === null) {
-    return { at: createLocalMoment(localDate, localTime).at + (time.secondOfDay % 60) * 1000, localDate, localTime };
+    // The same instant as createLocalMoment gives, without its slower general parser.
+    return { at: Date.parse(`${localDate}T${localTime}`) + (time.secondOfDay % 60) * 1000, localDate, localTime };
   }
   const at = getWallClockMs(localDate, time) - offsetMinutes * MS_PER_MINUTE;
   return offsetMinutes === 0 ? createMomentAt(at) : { at, localDate, localTime };
