@@ -5,7 +5,7 @@ import type { Repository } from '@/logbook/repository';
 import type { DatabaseFiles, SqlConnection, SqlDriver, SqlEngine } from './driver';
 import { rethrowSqliteError } from './errors';
 import { applyMigrations, readSchemaVersion } from './migrations';
-import { createWriter, openSqliteRepository } from './repository';
+import { configureConnection, createWriter, openSqliteRepository } from './repository';
 import { runInTransaction } from './transaction';
 
 export const DATABASE_NAME = 'logbook.db';
@@ -99,12 +99,13 @@ export function createDatabasePort(engine: SqlEngine, files: DatabaseFiles): Dat
       await closeRepository();
       if ((await files.readFile(DATABASE_NAME)).length > 0) await files.moveFile(DATABASE_NAME, UNREADABLE_COPY_NAME);
       await deleteDatabase(DATABASE_NAME);
-      await runWithConnection(DATABASE_NAME, (driver) =>
-        runInTransaction(driver, async () => {
+      await runWithConnection(DATABASE_NAME, async (driver) => {
+        await configureConnection(driver);
+        await runInTransaction(driver, async () => {
           await applyMigrations(driver, 0);
           await operation(createWriter(driver));
-        }),
-      );
+        });
+      });
     },
   };
 }

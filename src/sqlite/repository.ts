@@ -26,9 +26,18 @@ export function createWriter(driver: SqlDriver): Writer {
   };
 }
 
+export function configureConnection(driver: SqlDriver): Promise<void> {
+  return driver.executeScript(`
+    -- Overwrites the content of deleted rows.
+    PRAGMA secure_delete = ON;
+    -- Keeps records out of temporary files.
+    PRAGMA temp_store = MEMORY;
+    -- Up to 32 MB. Ids are random, so with the default 2 MB a restore or an import rewrites their index pages many times.
+    PRAGMA cache_size = -32768`);
+}
+
 export async function openSqliteRepository(driver: SqlDriver): Promise<Repository> {
-  // secure_delete overwrites deleted rows. temp_store avoids temporary files, for which Android has no directory.
-  await driver.executeScript('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
+  await configureConnection(driver);
   // Foreign keys stay off during migrations: with them on, rebuilding a table deletes its children.
   await migrateDatabase(driver);
   await driver.executeScript('PRAGMA foreign_keys = ON');
