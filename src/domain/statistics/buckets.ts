@@ -41,11 +41,16 @@ export function splitIntoBuckets(range: DateRange, unit: BucketUnit, firstWeekda
   }
 }
 
+function findBucketIndex(buckets: readonly DateRange[], date: LocalDate): number {
+  return buckets.findIndex((bucket) => date <= bucket.to);
+}
+
 /** Returns one list per bucket. Every item must be dated within `buckets`. */
-export function groupByBucket<Item extends { localDate: LocalDate }>(
+export function groupByBucket<Item>(
   buckets: readonly DateRange[],
   items: readonly Item[],
+  getDate: (item: Item) => LocalDate,
 ): Item[][] {
-  const groups = groupBy(items, ({ localDate }) => buckets.findIndex((bucket) => localDate <= bucket.to));
+  const groups = groupBy(items, (item) => findBucketIndex(buckets, getDate(item)));
   return buckets.map((_, index) => groups.get(index) ?? []);
 }

@@ -1,19 +1,19 @@
 import type { DateRange, LocalDate } from '../calendar';
+import { sumBy } from '../collections';
 import { getPooledWhPerKm, type Efficiency } from '../efficiency';
-import { castToMoney, type Money } from '../money';
+import type { Money } from '../money';
 import type { Vehicle } from '../vehicle';
-import { countUnits, groupByBucket, selectBucketUnit, splitIntoBuckets, type Bucket, type BucketUnit } from './buckets';
-import { addSums, computeTotals, hasRecords, type Activity, type DailySum, type Totals } from './totals';
+import { countUnits, groupByBucket, type Bucket, type BucketUnit } from './buckets';
+import { computeTotals, hasRecords, type Activity, type Totals } from './totals';
 
 export interface VehicleStatistics {
   vehicle: Vehicle;
-  hasRecords: boolean;
   totals: Totals;
   /** `trend` is in Wh/km, with one item per bucket. */
   efficiency: (Omit<Efficiency, 'samples'> & { trend: (number | null)[] }) | null;
 }
 
-export interface BucketTotals extends Bucket {
+interface BucketTotals extends Bucket {
   distanceKm: number;
   chargedKwh: number;
   cost: Money;
@@ -31,54 +31,52 @@ export interface PeriodStatistics {
   vehicles: VehicleStatistics[];
 }
 
-interface CalendarContext {
+export type BucketSums = Omit<BucketTotals, 'distanceKm'>;
+
+interface StatisticsInput {
+  range: DateRange;
   today: LocalDate;
-  /** 0 is Sunday. */
-  firstWeekday: number;
+  bucketUnit: BucketUnit;
+  buckets: readonly BucketSums[];
+  activities: readonly Activity[];
 }
 
 function summarizeVehicle(activity: Activity, buckets: readonly Bucket[]): VehicleStatistics {
   const { vehicle, efficiency } = activity;
   return {
     vehicle,
-    hasRecords: hasRecords(activity),
     totals: computeTotals([activity]),
     efficiency: efficiency && {
       source: efficiency.source,
       whPerKm: efficiency.whPerKm,
-      trend: groupByBucket(buckets, efficiency.samples).map(getPooledWhPerKm),
+      trend: groupByBucket(buckets, efficiency.samples, (sample) => sample.localDate).map(getPooledWhPerKm),
     },
   };
 }
 
-function computeBucketTotals(activities: readonly Activity[], buckets: readonly Bucket[]): BucketTotals[] {
-  const sumByBucket = (getDays: (activity: Activity) => DailySum[]): number[] =>
-    groupByBucket(buckets, activities.flatMap(getDays)).map(addSums);
-  const distances = sumByBucket((activity) => activity.dailyKm);
-  const energies = sumByBucket((activity) => activity.dailyChargedKwh);
-  const costs = sumByBucket((activity) => activity.dailyCost);
+function addDistances(buckets: readonly BucketSums[], activities: readonly Activity[]): BucketTotals[] {
+  const days = activities.flatMap((activity) => [...activity.kmByDate]);
+  const daysByBucket = groupByBucket(buckets, days, ([date]) => date);
   return buckets.map((bucket, index) => ({
     ...bucket,
-    distanceKm: distances[index] ?? 0,
-    chargedKwh: energies[index] ?? 0,
-    cost: castToMoney(costs[index] ?? 0),
+    distanceKm: sumBy(daysByBucket[index] ?? [], ([, distanceKm]) => distanceKm),
   }));
 }
 
-export function computeStatistics(
-  activities: readonly Activity[],
-  range: DateRange,
-  { today, firstWeekday }: CalendarContext,
-): PeriodStatistics {
-  const bucketUnit = selectBucketUnit(range);
-  const buckets = splitIntoBuckets(range, bucketUnit, firstWeekday);
+export function computeStatistics({
+  range,
+  today,
+  bucketUnit,
+  buckets,
+  activities,
+}: StatisticsInput): PeriodStatistics {
   const totals = computeTotals(activities);
   const elapsedRange = { from: range.from, to: today < range.to ? today : range.to };
   return {
     range,
     totals,
     bucketUnit,
-    buckets: computeBucketTotals(activities, buckets),
+    buckets: addDistances(buckets, activities),
     averageKm: totals.distanceKm / Math.max(1, countUnits(elapsedRange, bucketUnit)),
     vehicles: activities
       .filter((activity) => !activity.vehicle.isArchived || hasRecords(activity))

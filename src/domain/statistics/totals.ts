@@ -3,26 +3,21 @@ import { sumBy } from '../collections';
 import type { Efficiency } from '../efficiency';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../expense';
 import { castToMoney, convertFromMoney, type Money } from '../money';
-import { WH_PER_KWH } from '../units';
+import { compareKm, WH_PER_KWH } from '../units';
 import type { Vehicle } from '../vehicle';
-
-export interface DailySum {
-  localDate: LocalDate;
-  sum: number;
-}
 
 /** What one vehicle's records in a period add up to. Amounts are in thousandths. */
 export interface Activity {
   vehicle: Vehicle;
-  dailyKm: DailySum[];
+  distanceKm: number;
+  kmByDate: ReadonlyMap<LocalDate, number>;
   unloggedKm: number;
   efficiency: Efficiency | null;
   /** Energy drawn from the battery, and the distance over which it is known. */
   consumption: { energyWh: number; distanceKm: number }[];
-  dailyChargedKwh: DailySum[];
+  chargedKwh: number;
   unknownCostCount: number;
-  dailyCost: DailySum[];
-  categoryCosts: { category: ExpenseCategory; sum: number }[];
+  categoryCosts: { category: ExpenseCategory; amount: number }[];
 }
 
 export interface Totals {
@@ -40,27 +35,23 @@ export interface Totals {
   categoryCosts: { category: ExpenseCategory; cost: Money }[];
 }
 
-export function addSums(rows: readonly { sum: number }[]): number {
-  return sumBy(rows, (row) => row.sum);
-}
-
-export function hasRecords({ dailyKm, dailyChargedKwh, dailyCost }: Activity): boolean {
-  return dailyKm.length + dailyChargedKwh.length + dailyCost.length > 0;
+export function hasRecords({ distanceKm, chargedKwh, categoryCosts }: Activity | Totals): boolean {
+  return distanceKm > 0 || chargedKwh > 0 || categoryCosts.length > 0;
 }
 
 export function computeTotals(activities: readonly Activity[]): Totals {
   const consumption = activities.flatMap((activity) => activity.consumption);
   const costs = activities.flatMap((activity) => activity.categoryCosts);
   const sumCategory = (category: ExpenseCategory): Money =>
-    castToMoney(addSums(costs.filter((row) => row.category === category)));
-  const distanceKm = sumBy(activities, (activity) => addSums(activity.dailyKm));
+    castToMoney(sumBy(costs, (row) => (row.category === category ? row.amount : 0)));
+  const distanceKm = sumBy(activities, (activity) => activity.distanceKm);
   const isEnergyUnknown = distanceKm > 0 && consumption.length === 0;
   return {
     distanceKm,
     unloggedKm: sumBy(activities, (activity) => activity.unloggedKm),
     usedKwh: isEnergyUnknown ? null : sumBy(consumption, (sample) => sample.energyWh) / WH_PER_KWH,
     kmWithEnergy: sumBy(consumption, (sample) => sample.distanceKm),
-    chargedKwh: sumBy(activities, (activity) => addSums(activity.dailyChargedKwh)),
+    chargedKwh: sumBy(activities, (activity) => activity.chargedKwh),
     unknownCostCount: sumBy(activities, (activity) => activity.unknownCostCount),
     cost: castToMoney(addSums(costs)),
     chargingCost: sumCategory('charging'),
@@ -72,7 +63,7 @@ export function computeTotals(activities: readonly Activity[]): Totals {
 
 /** In whole currency units. Returns null without distance. */
 export function getCostPerKm(cost: Money, distanceKm: number): number | null {
-  return distanceKm > 0 ? convertFromMoney(cost) / distanceKm : null;
+  return compareKm(distanceKm, 0) > 0 ? convertFromMoney(cost) / distanceKm : null;
 }
 
 /** Returns null when a value is unknown, or `previous` is 0. */

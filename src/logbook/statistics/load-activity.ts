@@ -4,7 +4,7 @@ import type { Activity } from '@/domain/statistics/totals';
 import type { Vehicle } from '@/domain/vehicle';
 
 import type { Reader } from '../repository';
-import { countRows, matchRange } from '../rows';
+import { matchRange } from '../rows';
 import { loadUsage } from '../timeline/load-usage';
 
 interface ActivityFilter {
@@ -28,18 +28,20 @@ async function loadConsumption(
 
 export async function loadActivity(reader: Reader, vehicle: Vehicle, range: DateRange): Promise<Activity> {
   const where = { vehicleId: vehicle.id, localDate: matchRange(range) };
-  const { kmByDate, unloggedKm, efficiency } = await loadUsage(reader, vehicle, range);
-  const energySum = { where, measures: { sum: ['sum', 'energyKwh'] } } as const;
-  const amountSum = { where, measures: { sum: ['sum', 'amount'] } } as const;
+  const [usage, [charges], categoryCosts] = await Promise.all([
+    loadUsage(reader, vehicle, range),
+    reader.aggregateRows('charges', {
+      where,
+      measures: { chargedKwh: ['sum', 'energyKwh'], unknownCostCount: ['count', 'energyKwh', { totalCost: null }] },
+    }),
+    reader.aggregateRows('expenses', { where, groupBy: ['category'], measures: { amount: ['sum', 'amount'] } }),
+  ]);
   return {
+    ...usage,
     vehicle,
-    dailyKm: Array.from(kmByDate, ([localDate, sum]) => ({ localDate, sum })),
-    unloggedKm,
-    efficiency,
-    consumption: await loadConsumption(reader, where, efficiency),
-    dailyChargedKwh: await reader.aggregateRows('charges', { ...energySum, groupBy: ['localDate'] }),
-    unknownCostCount: await countRows(reader, 'charges', { ...where, totalCost: null }),
-    dailyCost: await reader.aggregateRows('expenses', { ...amountSum, groupBy: ['localDate'] }),
-    categoryCosts: await reader.aggregateRows('expenses', { ...amountSum, groupBy: ['category'] }),
+    consumption: await loadConsumption(reader, where, usage.efficiency),
+    chargedKwh: charges?.chargedKwh ?? 0,
+    unknownCostCount: charges?.unknownCostCount ?? 0,
+    categoryCosts,
   };
 }

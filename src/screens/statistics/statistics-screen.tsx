@@ -4,6 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Period } from '@/domain/period';
+import { hasRecords } from '@/domain/statistics/totals';
 import type { Report } from '@/formats/report/report';
 import { getChargeScope, readChargingHabits } from '@/logbook/statistics/read-charging-habits';
 import { readStatistics, type Statistics } from '@/logbook/statistics/read-statistics';
@@ -73,9 +74,7 @@ const StatisticsContent = memo(function StatisticsContent(props: StatisticsConte
       <FilterRow {...props} />
       <TotalsCard statistics={statistics} />
       <StatisticsCharts statistics={statistics} />
-      {vehicles.length > 1 && vehicles.some((vehicle) => vehicle.hasRecords) && (
-        <VehiclesCard statistics={statistics} />
-      )}
+      {vehicles.length > 1 && hasRecords(totals) && <VehiclesCard statistics={statistics} />}
       <ChargingCards statistics={statistics} />
       <StatementCard statistics={statistics} />
       {totals.distanceKm > 0 && <SavingsCard statistics={statistics} />}
