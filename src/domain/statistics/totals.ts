@@ -53,7 +53,7 @@ export function computeTotals(activities: readonly Activity[]): Totals {
     kmWithEnergy: sumBy(consumption, (sample) => sample.distanceKm),
     chargedKwh: sumBy(activities, (activity) => activity.chargedKwh),
     unknownCostCount: sumBy(activities, (activity) => activity.unknownCostCount),
-    cost: castToMoney(addSums(costs)),
+    cost: castToMoney(sumBy(costs, (row) => row.amount)),
     chargingCost: sumCategory('charging'),
     categoryCosts: EXPENSE_CATEGORIES.map((category) => ({ category, cost: sumCategory(category) }))
       .filter(({ cost }) => cost !== 0)
