@@ -8,6 +8,7 @@ import { saveExpense } from '@/logbook/expenses/save-expense';
 import { applyUndo } from '@/logbook/undo';
 import { setVehicleArchived } from '@/logbook/vehicles/archive-vehicle';
 
+import { exportBackup, restoreBytes } from '../safety/support/harness';
 import { addTestVehicle, createSqliteLogbook, createTestLogbook, logCharge, VEHICLE_ID } from '../support/logbook';
 import { logExpense, readExpenses } from '../support/upkeep';
 
@@ -98,6 +99,15 @@ describe('an expense that repeats monthly from 31 January', () => {
         expect(await readDates()).toEqual(MONTH_ENDS.filter((date) => date <= latestDate));
       }),
     ));
+
+  test('appears once for each month after an older backup is restored', async () => {
+    await openAppOn('2026-03-01');
+    const backupBytes = await exportBackup({ logbook });
+    await openAppOn('2026-05-01');
+    await restoreBytes({ logbook }, backupBytes);
+    await openAppOn('2026-07-15');
+    expect(await readDates()).toEqual(MONTH_ENDS);
+  });
 
   test('does not create a deleted payment again', async () => {
     await openAppOn('2026-02-28');

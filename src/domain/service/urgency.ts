@@ -10,7 +10,7 @@ const MIN_DAYS_PER_MONTH = 28;
 
 /** Most urgent first. */
 export const URGENCIES = ['overdue', 'dueSoon', 'notDue'] as const;
-export type Urgency = (typeof URGENCIES)[number];
+type Urgency = (typeof URGENCIES)[number];
 
 /** What is left before one due value, in km or in days. `remaining` is negative once the value has passed. */
 export interface Countdown {

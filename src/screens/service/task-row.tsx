@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TaskForecast } from '@/domain/service/forecast';
-import { joinDetails } from '@/i18n/formatter';
 import { useFormatter } from '@/state/settings';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
