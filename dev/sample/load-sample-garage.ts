@@ -1,11 +1,12 @@
 import { addDays } from '@/domain/calendar';
 import { createLocalMoment } from '@/domain/moment';
+import { updateLocation } from '@/logbook/locations/update-location';
 import { getToday, type Logbook } from '@/logbook/logbook';
 import { updateSettings } from '@/logbook/settings';
 import { addVehicle } from '@/logbook/vehicles/add-vehicle';
 
 import { addUpkeep } from './add-upkeep';
-import { SAMPLE_PROFILES } from './profiles';
+import { SAMPLE_PROFILES, SAMPLE_TARIFF } from './profiles';
 import { SAMPLE_DAY_COUNT, simulateYear } from './simulate-year';
 
 /** Runs the real use cases inside one transaction, because a commit per entry would take many seconds. */
@@ -28,5 +29,6 @@ export function loadSampleGarage(outerLogbook: Logbook): Promise<void> {
       const dailyOdometersKm = await simulateYear(logbook, id, profile);
       await addUpkeep(logbook, { id, type: profile.vehicle.type }, dailyOdometersKm);
     }
+    await updateLocation(logbook, SAMPLE_TARIFF);
   });
 }

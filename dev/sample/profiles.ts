@@ -1,5 +1,6 @@
 import type { Mode, Terrain } from '@/domain/conditions';
 import type { LocalTime } from '@/domain/moment';
+import type { LocationUpdate } from '@/logbook/locations/update-location';
 import type { VehicleInput } from '@/logbook/vehicles/add-vehicle';
 
 export interface SampleTrip {
@@ -122,3 +123,14 @@ export const SAMPLE_PROFILES: SampleProfile[] = [
     away: OFFICE,
   },
 ];
+
+export const SAMPLE_TARIFF: LocationUpdate = {
+  label: 'Driveway',
+  newLabel: 'Driveway',
+  prices: {
+    basePricePerKwh: 0.285,
+    rates: [{ name: 'Night', pricePerKwh: 0.16, startTime: '23:00', endTime: '06:00', weekdays: [0, ...WORKDAYS, 6] }],
+    sessionFee: null,
+    feePerMinute: null,
+  },
+};

@@ -93,7 +93,8 @@ export function CardList<Item extends { id: string }>({
 const useStyles = createStylesHook((colors) => ({
   column: { ...CONTENT_COLUMN, paddingHorizontal: SPACE.lg },
   heading: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
-  row: { paddingHorizontal: SPACE.lg, backgroundColor: colors.surface },
+  // Each row reaches under the next, so that no seam shows at a fractional offset.
+  row: { marginBottom: -1, paddingBottom: 1, paddingHorizontal: SPACE.lg, backgroundColor: colors.surface },
   firstRow: { paddingTop: SPACE.xs, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRow: { paddingBottom: SPACE.xs, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 }));

@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './text';
-import { CONTENT_COLUMN, createStylesHook, RADIUS, SPACE } from './theme';
+import { CONTENT_COLUMN, createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACE } from './theme';
 
 interface SheetProps {
   title: string;
@@ -27,7 +27,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           role="button"
           aria-label={t('common.dismiss')}
           onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + SPACE.xxl }]}
+          style={[styles.dismissArea, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
         />
         <ScrollView
           alwaysBounceVertical={false}

@@ -151,8 +151,11 @@ test('10. Offline use', async ({ app, page, context, baseURL }) => {
 test('11. Bad backup file', async ({ app, page }) => {
   await runSteps(app, addEbike, logRide);
   await app.openTab('Settings');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.getRow('Restore a backup').click()]);
-  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from('{"vehicles": [') });
+  await app.chooseFile(app.getRow('Restore a backup'), {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from('{"vehicles": ['),
+  });
   await expect(app.getDialog()).toContainText('Nothing was restored');
   await page.goto('/');
   await expect(app.getGroup('Commuter')).toContainText(/1,220 km.*60%/);

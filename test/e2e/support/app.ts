@@ -49,6 +49,12 @@ export class App {
     return this.tapButton(name, this.getDialog());
   }
 
+  /** Taps `control`, and answers the file picker with a path or a `{ name, mimeType, buffer }`. */
+  async chooseFile(control, file) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), control.click()]);
+    await chooser.setFiles(file);
+  }
+
   openTab(name) {
     return this.page.getByRole('tab', { name, exact: true }).click();
   }
