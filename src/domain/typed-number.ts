@@ -54,11 +54,12 @@ export function formatTypedNumber(
   value: number | null,
   kind: NumberKind,
   context: TypingContext,
-  maxDigits = 6,
+  { minDigits = 0, maxDigits = 6 } = {},
 ): string {
   if (value === null) return '';
   const rounded = roundHalfUp(value, maxDigits);
-  const text = String(rounded).replace('.', context.decimalMark);
+  const paddedText = rounded.toFixed(minDigits);
+  const text = (Number(paddedText) === rounded ? paddedText : String(rounded)).replace('.', context.decimalMark);
   // An odometer of 12.345 would be read as grouped. A fourth decimal prevents that.
   return parseTypedNumber(text, kind, context) === rounded ? text : `${text}0`;
 }

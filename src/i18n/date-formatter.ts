@@ -3,17 +3,21 @@ import type { LocalTime, Moment } from '@/domain/moment';
 
 import { cacheByOptions, type FormatContext } from './format-context';
 
+interface DayOptions {
+  isYearImplied?: boolean;
+}
+
 export interface DateFormatter {
   /** Day, month and year, unless `options` asks for other parts. */
   formatDate(date: LocalDate, options?: Intl.DateTimeFormatOptions): string;
-  /** "Today", "Yesterday", or the date, with its year only when that is not the current one. */
-  formatDay(date: LocalDate): string;
+  /** "Today", "Yesterday", or the date. It has a year unless that is the current one or `isYearImplied`. */
+  formatDay(date: LocalDate, options?: DayOptions): string;
   /** `monthKey` is `YYYY-MM`. */
   formatMonth(monthKey: string): string;
   /** 0 is Sunday. */
   formatWeekday(weekday: number): string;
   formatTime(time: LocalTime): string;
-  formatMoment(moment: Moment): string;
+  formatMoment(moment: Moment, options?: DayOptions): string;
   formatDateRange(range: DateRange): string;
 }
 
@@ -37,12 +41,12 @@ export function createDateFormatter({ locale, language, t, getToday }: FormatCon
     return getFormat(options).format(new Date(date));
   }
 
-  function formatDay(date: LocalDate): string {
+  function formatDay(date: LocalDate, { isYearImplied }: DayOptions = {}): string {
     const today = getToday();
     const daysAgo = countDaysBetween(date, today);
     if (daysAgo === 0) return t('common.today');
     if (daysAgo === 1) return t('common.yesterday');
-    return formatDate(date, isSameYear(date, today) ? DAY_AND_MONTH : FULL_DATE);
+    return formatDate(date, isYearImplied || isSameYear(date, today) ? DAY_AND_MONTH : FULL_DATE);
   }
 
   function formatTime(time: LocalTime): string {
@@ -57,8 +61,8 @@ export function createDateFormatter({ locale, language, t, getToday }: FormatCon
     formatTime,
     formatWeekday: (weekday) => formatDate(addDays(REFERENCE_SUNDAY, weekday), { weekday: 'short' }),
     formatMonth: (monthKey) => formatDate(`${monthKey}-01`, { month: 'long', year: 'numeric' }),
-    formatMoment: ({ localDate, localTime }) =>
-      localTime === null ? formatDay(localDate) : `${formatDay(localDate)}, ${formatTime(localTime)}`,
+    formatMoment: ({ localDate, localTime }, options) =>
+      localTime === null ? formatDay(localDate, options) : `${formatDay(localDate, options)}, ${formatTime(localTime)}`,
     formatDateRange: ({ from, to }) =>
       from === to
         ? formatDate(to)

@@ -1,4 +1,4 @@
-import { convertFromMoney, type Money } from '@/domain/money';
+import { convertFromMoney, getCurrencyDigits, type Money } from '@/domain/money';
 import { formatTypedNumber, parseTypedNumber, type NumberKind } from '@/domain/typed-number';
 import { convertFromKm } from '@/domain/units';
 
@@ -18,17 +18,28 @@ export interface InputFormatter {
 export function createInputFormatter({ settings, locale }: FormatContext): InputFormatter {
   const context = { decimalMark: locale.decimalMark, currency: settings.currency };
 
+  function formatInput(value: number | null, kind: NumberKind = 'general'): string {
+    return formatTypedNumber(value, kind, context, {
+      minDigits: kind === 'money' ? getCurrencyDigits(context.currency) : 0,
+    });
+  }
+
   function formatDistanceInput(distanceKm: number | null, kind: NumberKind = 'odometer'): string {
     if (distanceKm === null) return '';
     const distance = convertFromKm(distanceKm, settings.distanceUnit);
     // A few metres must not read as 0, which a form would refuse.
-    return formatTypedNumber(distance, kind, context, distance < 10 ** -DISTANCE_DIGITS ? undefined : DISTANCE_DIGITS);
+    return formatTypedNumber(
+      distance,
+      kind,
+      context,
+      distance < 10 ** -DISTANCE_DIGITS ? {} : { maxDigits: DISTANCE_DIGITS },
+    );
   }
 
   return {
     parseInput: (text, kind = 'general') => parseTypedNumber(text, kind, context),
-    formatInput: (value, kind = 'general') => formatTypedNumber(value, kind, context),
+    formatInput,
     formatDistanceInput,
-    formatMoneyInput: (money) => (money === null ? '' : formatTypedNumber(convertFromMoney(money), 'money', context)),
+    formatMoneyInput: (money) => (money === null ? '' : formatInput(convertFromMoney(money), 'money')),
   };
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from './card';
@@ -81,7 +81,7 @@ export function CardList<Item extends { id: string }>({
       // By default the list keeps its visible rows in position, which would hide a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       onEndReachedThreshold={1}
       onEndReached={onEndReached}
       ListHeaderComponent={<Column style={styles.column}>{header}</Column>}

@@ -12,6 +12,8 @@ import type { ListRowProps } from '@/ui/list-row';
 
 import { openEntry, openScreen } from '../shared/routes';
 
+const UNDER_MONTH_HEADING = { isYearImplied: true };
+
 export interface RowContext {
   vehicle: Vehicle;
   formatter: Formatter;
@@ -33,7 +35,7 @@ export function describeRide(ride: Ride, context: RowContext): ListRowProps {
   return {
     title: formatter.formatDistance(ride.distanceKm),
     subtitle: joinDetails(
-      formatter.formatMoment(ride),
+      formatter.formatMoment(ride, UNDER_MONTH_HEADING),
       mode && t(`conditions.modes.${mode}`),
       terrain && t(`conditions.terrains.${terrain}`),
     ),
@@ -54,7 +56,7 @@ export function describeCharge(charge: Charge, context: RowContext): ListRowProp
   return {
     title: charge.isEnergyEstimated ? `${energy} ${t('charge.estimated')}` : energy,
     subtitle: joinDetails(
-      formatter.formatMoment(charge),
+      formatter.formatMoment(charge, UNDER_MONTH_HEADING),
       charge.locationLabel ?? (isHome !== null && t(isHome ? 'charge.home' : 'charge.public')),
     ),
     value: totalCost ? formatter.formatMoney(totalCost) : t(totalCost === null ? 'charge.costUnknown' : 'charge.free'),
@@ -71,7 +73,7 @@ export function describeJob(job: ServiceJob, { formatter, t }: RowContext): List
   return {
     title: job.title,
     subtitle: joinDetails(
-      formatter.formatDay(job.localDate),
+      formatter.formatDay(job.localDate, UNDER_MONTH_HEADING),
       job.odometerKm !== null && formatter.formatOdometer(job.odometerKm),
     ),
     value: job.cost === null ? undefined : formatter.formatMoney(job.cost),
@@ -90,7 +92,7 @@ function openExpense({ id, vehicleId, chargeId, jobId }: Expense): void {
 export function describeExpense(expense: Expense, { formatter, t }: RowContext): ListRowProps {
   return {
     title: t(`categories.${expense.category}`),
-    subtitle: joinDetails(formatter.formatDay(expense.localDate), expense.note),
+    subtitle: joinDetails(formatter.formatDay(expense.localDate, UNDER_MONTH_HEADING), expense.note),
     value: formatter.formatMoney(expense.amount),
     detail: expense.recurrenceId === null ? undefined : t('history.repeats'),
     onPress: () => openExpense(expense),
@@ -104,7 +106,7 @@ export function describeReading(reading: Reading, context: RowContext): ListRowP
       reading.odometerKm !== null && formatter.formatOdometer(reading.odometerKm),
       formatLevels([reading.batteryPct], context),
     ),
-    subtitle: formatter.formatMoment(reading),
+    subtitle: formatter.formatMoment(reading, UNDER_MONTH_HEADING),
     detail: t(`eventKinds.${reading.kind}`),
     onPress: () => openEntry(reading.kind, reading),
   };

@@ -5,14 +5,16 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { readVehicleDetail, type VehicleDetail } from '@/logbook/vehicles/read-vehicle-detail';
 import { useRead } from '@/state/use-read';
-import { AsyncContent } from '@/ui/async-content';
+import { AsyncStatus } from '@/ui/async-content';
 import { Button, IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { TextField } from '@/ui/text-field';
+import { CONTENT_COLUMN, SPACE } from '@/ui/theme';
 
 import { ObservedCapacityHint } from '../battery/observed-capacity-hint';
 import { ExpensePanel } from '../expense/expense-panel';
@@ -35,21 +37,7 @@ function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode 
 
   const header = (
     <>
-      {isSearching ? (
-        <TextField
-          label={t('history.search')}
-          isLabelHidden
-          placeholder={t('history.searchPlaceholder')}
-          icon={Search}
-          autoFocus
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      ) : (
-        <VehicleOverview detail={detail} />
-      )}
+      {!isSearching && <VehicleOverview detail={detail} />}
       <SegmentedControl
         isTabList
         label={t('history.title')}
@@ -86,7 +74,24 @@ function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode 
 
   return (
     <Screen kind="detail" title={vehicle.name} actions={actions}>
+      {isSearching && (
+        <View style={styles.search}>
+          <TextField
+            label={t('history.search')}
+            isLabelHidden
+            placeholder={t('history.searchPlaceholder')}
+            icon={Search}
+            autoFocus
+            autoCorrect={false}
+            returnKeyType="search"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
       <HistoryList
+        // A search starts at the top of the list.
+        key={String(isSearching)}
         table={tab}
         vehicle={vehicle}
         searchText={deferredSearchText}
@@ -104,7 +109,11 @@ export function VehicleDetailScreen(): ReactNode {
   if (result.isSuccess) return <VehicleDetailContent detail={result.data} />;
   return (
     <Screen kind="detail" title={t('common.vehicle')}>
-      <AsyncContent result={result}>{() => null}</AsyncContent>
+      <AsyncStatus result={result} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { ...CONTENT_COLUMN, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,118 @@
+export const backup = {
+  title: 'Backup',
+  save: 'Backup speichern',
+  saving: 'Backup wird vorbereitet',
+  never: 'Noch kein Backup',
+  last: 'Letztes Backup: {{date}}',
+  changedSince: 'seitdem geändert',
+  confirmTitle: 'Hast du die Datei gespeichert?',
+  confirmMessage: 'Bewahre sie nicht nur auf diesem Telefon auf. Wer die Datei hat, kann sie lesen.',
+  confirmSaved: 'Ja, sie ist gespeichert',
+  confirmNotSaved: 'Noch nicht',
+  saved: 'Backup gespeichert',
+  saveFailed: 'Das Backup konnte nicht gespeichert werden. Prüfe den freien Speicher deines Telefons.',
+  reminder: 'Deine Änderungen seit {{date}} sind in keinem Backup. Nur dieses Telefon hat sie.',
+  reminderTitle: 'Erinnerung an das Backup',
+  remindLater: 'Jetzt nicht',
+  tables: {
+    settings: 'Einstellungen',
+    tariffs: 'Tarife',
+    vehicles: 'Fahrzeuge',
+    tasks: 'Aufgaben',
+    recurrences: 'Wiederkehrende Ausgaben',
+    readings: 'Ablesungen',
+    rides: 'Fahrten',
+    charges: 'Ladungen',
+    jobs: 'Arbeiten',
+    expenses: 'Ausgaben',
+  },
+};
+
+export const restore = {
+  action: 'Backup wiederherstellen',
+  detail: 'Ersetzt die Einträge auf diesem Telefon',
+  reading: 'Backup wird geprüft',
+  confirmTitle: 'Backup wiederherstellen? Stand: {{date}}',
+  confirmMessage: 'Es ersetzt alles auf diesem Telefon. Du kannst das danach in den Einstellungen zurücknehmen.',
+  confirmFirstMessage: 'Seine Einträge und Einstellungen werden dein Logbuch auf diesem Telefon.',
+  confirm: 'Wiederherstellen',
+  currentColumn: 'Jetzt',
+  incomingColumn: 'Danach',
+  change: '{{label}}: jetzt {{current}}, danach {{incoming}}',
+  lastEntry: 'Letzter Eintrag',
+  restoring: 'Wird wiederhergestellt',
+  restored: 'Backup wiederhergestellt',
+  revert: 'Wiederherstellung zurücknehmen',
+  revertDetail: 'Zurück zu deinen Einträgen, Stand: {{date}}',
+  revertTitle: 'Zurück zu deinen Einträgen? Stand: {{date}}',
+  revertConfirm: 'Zurücknehmen',
+  reverted: 'Wiederherstellung zurückgenommen',
+  failedTitle: 'Nichts wurde wiederhergestellt',
+  unchanged: 'Deine Einträge sind unverändert.',
+  failed: 'Die Datei konnte nicht gelesen oder gespeichert werden. Bitte versuche es erneut.',
+  record: 'Erster fehlerhafter Eintrag: {{table}}, Nummer {{number}}.',
+  datedRecord: 'Erster fehlerhafter Eintrag: {{table}}, Nummer {{number}} ({{date}}).',
+  faults: {
+    tooLarge: 'Ein Backup darf höchstens {{maxMegabytes}} MB groß sein. Dieses ist größer.',
+    notJson: 'Diese Datei ist kein Backup von EV Logbook, oder ein Teil fehlt.',
+    notBackup: 'Diese Datei ist kein Backup von EV Logbook.',
+    newerVersion:
+      'Dieses Backup stammt aus einer neueren Version von EV Logbook. Aktualisiere die App und versuche es erneut.',
+    invalidLayout: 'Dieses Backup ist beschädigt: Eine Tabelle oder Spalte fehlt oder ist unbekannt.',
+    tooManyEntries: 'Dieses Backup hat mehr als die {{maxEntries}} Einträge, die das Logbuch fasst.',
+    invalidValue: 'Das Feld „{{column}}“ enthält einen ungültigen Wert.',
+    duplicate: 'Zwei Einträge haben denselben Wert in „{{column}}“.',
+    danglingLink: 'Das Feld „{{column}}“ verweist auf einen Eintrag, der nicht im Backup ist.',
+    expenseMismatch: 'Ein Betrag passt nicht zu seiner verknüpften Ausgabe.',
+  },
+};
+
+export const erase = {
+  action: 'Alle Daten löschen',
+  warning: 'Das lässt sich nicht rückgängig machen',
+  message:
+    'Alle Fahrzeuge, Einträge und Einstellungen auf diesem Telefon werden gelöscht, auch die Kopie der letzten Wiederherstellung. Anderswo gespeicherte Backups bleiben erhalten.',
+  word: 'LÖSCHEN',
+  prompt: 'Gib zur Bestätigung {{word}} ein',
+  mismatch: 'Das ist nicht das Wort {{word}}',
+  confirm: 'Alles löschen',
+  erased: 'Alle Daten gelöscht',
+  failed: 'Das Löschen wurde nicht beendet. Bitte versuche es erneut.',
+};
+
+export const recovery = {
+  title: 'Datenrettung',
+  reasons: {
+    damaged: 'Die Datei deines Logbuchs ist beschädigt',
+    missing: 'Die Datei deines Logbuchs fehlt oder ist leer',
+    migrationFailed: 'Dein Logbuch konnte nicht aktualisiert werden',
+    newerVersion: 'Dein Logbuch stammt aus einer neueren Version',
+    unknown: 'Dein Logbuch konnte nicht geöffnet werden',
+  },
+  advice: {
+    damaged:
+      'Speichere zuerst die Datei, denn ihre Einträge sind vielleicht noch zu retten. Stelle dann dein letztes Backup wieder her.',
+    missing: 'Stelle dein letztes Backup wieder her, um deine Einträge zurückzubekommen.',
+    migrationFailed: 'Deine Einträge sind unverändert. Prüfe den freien Speicher und versuche es erneut.',
+    newerVersion: 'Deine Einträge sind unverändert. Aktualisiere EV Logbook, um sie zu öffnen.',
+    unknown: 'Nichts wurde gelöscht. Prüfe den freien Speicher und versuche es erneut.',
+  },
+  retry: 'Erneut versuchen',
+  saveFile: 'Datei speichern',
+  saveFileDetail: 'Eine unveränderte Kopie der Datenbank',
+  saveFileFailed: 'Die Datei konnte nicht gespeichert werden.',
+  noFile: 'Es gibt keine Datei mehr zum Speichern.',
+  startEmpty: 'Leeres Logbuch beginnen',
+  startEmptyTitle: 'Leeres Logbuch beginnen?',
+  startEmptyMessage:
+    'Deine alten Einträge sind dann nicht mehr in der App. Speichere zuerst die Datei, falls du sie noch brauchst.',
+  startEmptyConfirm: 'Leer beginnen',
+};
+
+export const screenError = {
+  title: 'Etwas ist schiefgelaufen',
+  message: 'Diese Ansicht konnte nicht gezeigt werden. Deine gespeicherten Einträge sind unverändert.',
+  notFoundTitle: 'Diese Ansicht gibt es nicht',
+  notFoundMessage: 'Der geöffnete Link führt in EV Logbook nirgendwohin.',
+  backToGarage: 'Zurück zur Garage',
+};

@@ -1,0 +1,111 @@
+export const common = {
+  appName: 'EV Logbook',
+  save: 'Speichern',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  dismiss: 'Ausblenden',
+  back: 'Zurück',
+  done: 'Fertig',
+  delete: 'Löschen',
+  undo: 'Rückgängig',
+  retry: 'Erneut versuchen',
+  more: 'Mehr',
+  choose: 'Auswählen',
+  loading: 'Wird geladen',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  now: 'Jetzt',
+  notSet: 'Keine Angabe',
+  date: 'Datum',
+  time: 'Uhrzeit',
+  startTime: 'Beginn',
+  endTime: 'Ende',
+  note: 'Notiz',
+  vehicle: 'Fahrzeug',
+  odometer: 'Tachostand',
+  battery: 'Akku',
+  health: 'Akkuzustand',
+  distance: 'Strecke',
+  energy: 'Energie',
+  cost: 'Kosten',
+  startBattery: 'Akku vorher',
+  endBattery: 'Akku nachher',
+  atThePlug: 'am Stecker gemessen',
+  optional: '{{label}} (optional)',
+  clearField: '{{field}} leeren',
+  changeSign: 'Zwischen Plus und Minus wechseln',
+};
+
+export const units = {
+  km: 'Kilometer (km)',
+  mi: 'Meilen (mi)',
+  whPerKm: 'Wh/km',
+  kwhPer100Km: 'kWh/100 km',
+  kmPerKwh: 'km/kWh',
+  whPerMi: 'Wh/mi',
+  miPerKwh: 'mi/kWh',
+  percent: '{{value}}\u00A0%',
+  perKwh: '{{price}}/kWh',
+  bars: '{{value}} Balken',
+  ofBars: 'von {{total}} Balken',
+};
+
+export const errors = {
+  readTitle: 'Das konnte nicht geladen werden',
+  readMessage: 'Deine Einträge sind unverändert. Versuche es erneut oder gehe zurück.',
+  writeFailed: 'Das konnte nicht gespeichert werden. Es wurde nichts geändert, bitte versuche es erneut.',
+  diskFull: 'Der Speicher deines Telefons ist voll. Schaffe Platz und versuche es erneut. Es wurde nichts geändert.',
+  entryLimit: 'Das Logbuch fasst höchstens 250.000 Einträge. Speichere ein Backup und lösche dann einige.',
+  futureDate: 'Datum und Uhrzeit dürfen nicht in der Zukunft liegen.',
+  notFound: 'Diesen Eintrag gibt es nicht mehr.',
+};
+
+export const form = {
+  result: 'Ergebnis',
+  inBars: '{{label}}, in Balken',
+  required: 'Bitte ausfüllen',
+  notNumber: 'Gib eine Zahl ein',
+  notInteger: 'Gib eine ganze Zahl ein',
+  atLeast: 'Gib mindestens {{limit}} ein',
+  atMost: 'Gib höchstens {{limit}} ein',
+  aboveZero: 'Gib mehr als 0 ein',
+  tooLong: 'Höchstens {{limit}} Zeichen',
+  inFuture: 'Das liegt in der Zukunft',
+  discardTitle: 'Änderungen verwerfen?',
+  discardMessage: 'Deine Eingaben sind nicht gespeichert.',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
+  saveAnyway: 'Trotzdem speichern',
+  lowerOdometerTitle: 'Der Tachostand ist gesunken',
+  lowerOdometerMessage:
+    '{{odometer}} liegt unter einem früheren Eintrag. {{record}} ({{when}}) hat {{higherOdometer}}.',
+  openRecord: 'Diesen Eintrag öffnen',
+};
+
+export const conditions = {
+  mode: 'Modus',
+  modes: { eco: 'Eco', normal: 'Normal', sport: 'Sport' },
+  terrain: 'Gelände',
+  terrains: { flat: 'Flach', mixed: 'Gemischt', hilly: 'Bergig' },
+  temperature: 'Temperatur (°C)',
+  temperatureBands: { freezing: 'Unter 0°', cold: '0–10°', mild: '10–25°', hot: 'Über 25°' },
+  windOrRain: 'Wind oder Regen',
+};
+
+export const eventKinds = {
+  ride: 'Fahrt',
+  charge: 'Ladung',
+  job: 'Service',
+  opening: 'Anfangsstand',
+  update: 'Ablesung',
+  correction: 'Korrektur',
+};
+
+export const categories = {
+  charging: 'Laden',
+  repair: 'Reparatur',
+  maintenance: 'Wartung',
+  parts: 'Teile',
+  insurance: 'Versicherung',
+  other: 'Sonstiges',
+};
