@@ -74,7 +74,7 @@ describe('the charts of Statistics', () => {
 describe('chart layout', () => {
   function layOutPoints(kind, points) {
     const chart = { kind, title: '', points: points.map((point, index) => ({ label: `P${index}`, ...point })) };
-    return computeChartLayout(chart, { maxLabelCount: 4, formatNumber: (value, digits) => value.toFixed(digits) });
+    return computeChartLayout(chart, { widthInCharacters: 20, formatNumber: (value, digits) => value.toFixed(digits) });
   }
   const layOutValues = (kind, values) =>
     layOutPoints(
@@ -104,6 +104,14 @@ describe('chart layout', () => {
       [10, 20, 50].map((position) => ({ position, value: 1 })),
     );
     expect(marks.map((mark) => mark.x)).toEqual([0, 0.25, 1]);
+  });
+
+  test('a label at the right edge is moved inside the chart', () => {
+    const { xTicks } = layOutPoints(
+      'line',
+      ['Jan 2026', 'Dec 2026'].map((label, position) => ({ label, position, value: 1 })),
+    );
+    expect(xTicks.map((tick) => tick.fraction)).toEqual([0, 0.85]);
   });
 
   test('horizontal labels are thinned at an even step', () => {

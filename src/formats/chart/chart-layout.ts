@@ -1,12 +1,16 @@
+import { roundHalfUp } from '@/domain/rounding';
+
 import type { Chart, ChartPoint } from './chart';
 
 const TARGET_INTERVAL_COUNT = 4;
+const LABEL_GAP_IN_CHARACTERS = 2;
 const STEP_MULTIPLES = [1, 2, 5];
 /** A line's axis spans at least this share of its largest value, so that noise does not look like a trend. */
 const MIN_RELATIVE_SPAN = 0.1;
 
 export interface LayoutOptions {
-  maxLabelCount: number;
+  /** The width of the plot area, in characters of an axis label. */
+  widthInCharacters: number;
   formatNumber(value: number, digits: number): string;
 }
 
@@ -52,17 +56,22 @@ function getX(points: readonly ChartPoint[], index: number): number {
   return span > 0 ? ((points[index]?.position ?? 0) - first) / span : (index + 0.5) / points.length;
 }
 
-function selectXTicks(marks: ChartLayout['marks'], maxLabelCount: number): Tick[] {
+/** Keeps the labels that do not overlap, and moves the last one left when it would leave the chart. */
+function selectXTicks(marks: ChartLayout['marks'], widthInCharacters: number): Tick[] {
+  const labelLength = Math.max(...marks.map(({ label, axisLabel = label }) => axisLabel.length));
+  const minDistance = (labelLength + LABEL_GAP_IN_CHARACTERS) / widthInCharacters;
+  const maxFraction = 1 - (labelLength - LABEL_GAP_IN_CHARACTERS) / 2 / widthInCharacters;
   const ticks: Tick[] = [];
   for (const { x, label, axisLabel = label } of marks) {
+    const fraction = Math.min(x, maxFraction);
     const previous = ticks.at(-1);
-    const hasRoom = !previous || (x - previous.fraction) * maxLabelCount > 0.999;
-    if (hasRoom && axisLabel !== previous?.label) ticks.push({ fraction: x, label: axisLabel });
+    const hasRoom = !previous || roundHalfUp(fraction - previous.fraction - minDistance, 6) >= 0;
+    if (hasRoom && axisLabel !== previous?.label) ticks.push({ fraction, label: axisLabel });
   }
   return ticks;
 }
 
-export function computeChartLayout(chart: Chart, { maxLabelCount, formatNumber }: LayoutOptions): ChartLayout {
+export function computeChartLayout(chart: Chart, { widthInCharacters, formatNumber }: LayoutOptions): ChartLayout {
   const { min, max } = getValueExtent(chart);
   // A breakdown prints each value beside its bar, so it has no axis.
   const { values, digits } = chart.kind === 'breakdown' ? { values: [], digits: 0 } : getTickValues(min, max);
@@ -78,7 +87,7 @@ export function computeChartLayout(chart: Chart, { maxLabelCount, formatNumber }
   return {
     marks,
     zeroY: getY(0),
-    xTicks: selectXTicks(marks, maxLabelCount),
+    xTicks: selectXTicks(marks, widthInCharacters),
     yTicks: values.map((value) => ({ fraction: getY(value), label: formatNumber(value, digits) })),
   };
 }

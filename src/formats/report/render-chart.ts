@@ -7,7 +7,7 @@ const PLOT_TOP = 5;
 const PLOT_HEIGHT = 80;
 const X_AXIS_HEIGHT = 15;
 const CHARACTER_WIDTH = 4.6;
-const X_LABEL_WIDTH = 48;
+const USUAL_Y_AXIS_WIDTH = 30;
 const MAX_BAR_WIDTH = 28;
 const BREAKDOWN_ROW_HEIGHT = 20;
 
@@ -51,10 +51,10 @@ function renderPlot(kind: Chart['kind'], layout: ChartLayout, width: number): Ma
     ({ fraction, label }) => markup`<path class="grid" d="M${left},${scaleY(fraction)} H${width}"/>
       <text text-anchor="end" x="${left - 5}" y="${scaleY(fraction) + 3}">${label}</text>`,
   );
-  const xAxis = layout.xTicks.map(({ fraction, label }) => {
-    const x = Math.min(scaleX(fraction), width - (label.length * CHARACTER_WIDTH) / 2);
-    return markup`<text text-anchor="middle" x="${x}" y="${scaleY(0) + 12}">${label}</text>`;
-  });
+  const xAxis = layout.xTicks.map(
+    ({ fraction, label }) =>
+      markup`<text text-anchor="middle" x="${scaleX(fraction)}" y="${scaleY(0) + 12}">${label}</text>`,
+  );
   const shapes = (kind === 'bar' ? renderBars : renderLine)(layout, { plotWidth, scaleX, scaleY });
   return markup`<svg viewBox="0 0 ${width} ${scaleY(0) + X_AXIS_HEIGHT}">${yAxis}${xAxis}${shapes}</svg>`;
 }
@@ -71,7 +71,8 @@ function renderBreakdown({ marks, zeroY }: ChartLayout, width: number): Markup {
 }
 
 export function renderChart(chart: Chart, width: number, formatNumber: LayoutOptions['formatNumber']): Markup {
-  const layout = computeChartLayout(chart, { maxLabelCount: Math.floor(width / X_LABEL_WIDTH), formatNumber });
+  const widthInCharacters = (width - USUAL_Y_AXIS_WIDTH) / CHARACTER_WIDTH;
+  const layout = computeChartLayout(chart, { widthInCharacters, formatNumber });
   const drawing = chart.kind === 'breakdown' ? renderBreakdown(layout, width) : renderPlot(chart.kind, layout, width);
   return markup`<figure><figcaption>${chart.title}<small>${chart.detail}</small></figcaption>${drawing}</figure>`;
 }

@@ -52,5 +52,5 @@ export const REPORT_STYLES = markup`
   .bar { fill: var(--accent); }
   .line { stroke: var(--series); stroke-width: 1.5; stroke-linecap: round; }
   .dot { fill: var(--series); }
-  .band { fill: var(--series); opacity: 0.15; }
+  .band { fill: var(--series); stroke: var(--series); stroke-width: 2; opacity: 0.15; }
 `;

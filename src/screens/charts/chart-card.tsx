@@ -7,7 +7,7 @@ import { computeChartLayout } from '@/formats/chart/chart-layout';
 import { useFormatter } from '@/state/settings';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { MAX_AXIS_FONT_SCALE } from '@/ui/charts/axes';
+import { useAxisCharacterWidth } from '@/ui/charts/axes';
 import { BreakdownChart } from '@/ui/charts/breakdown-chart';
 import { EmptyChart } from '@/ui/charts/empty-chart';
 import { SeriesChart } from '@/ui/charts/series-chart';
@@ -15,8 +15,8 @@ import { CONTENT_COLUMN } from '@/ui/theme';
 
 import { usePlot } from './use-plot';
 
-/** The window width that each label of the horizontal axis needs, with its share of the margins. */
-const WIDTH_PER_LABEL = 76;
+/** The part of the window's width that margins and the vertical axis usually take. */
+const NON_PLOT_WIDTH = 110;
 
 interface ChartCardProps {
   chart: Chart;
@@ -29,13 +29,12 @@ interface ChartCardProps {
 function ChartBody({ chart }: { chart: Chart }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { data: Plot, isError, refetch } = usePlot();
-  const labelWidth = WIDTH_PER_LABEL * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
-  const maxLabelCount = Math.floor(Math.min(width, CONTENT_COLUMN.maxWidth) / labelWidth);
+  const widthInCharacters = (Math.min(width, CONTENT_COLUMN.maxWidth) - NON_PLOT_WIDTH) / useAxisCharacterWidth();
   const layout = useMemo(
-    () => computeChartLayout(chart, { maxLabelCount, formatNumber }),
-    [chart, maxLabelCount, formatNumber],
+    () => computeChartLayout(chart, { widthInCharacters, formatNumber }),
+    [chart, widthInCharacters, formatNumber],
   );
 
   if (isError) {

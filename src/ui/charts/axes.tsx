@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '../text';
 import { createStylesHook, SPACE } from '../theme';
 import type { AxisTick } from './plot-data';
 
-export const AXIS_FONT_SIZE = 12;
+const AXIS_FONT_SIZE = 12;
+const CHARACTER_WIDTH = 7.4;
 /** Larger axis labels would leave no room for the plot. The values are also available by touch, at full size. */
-export const MAX_AXIS_FONT_SCALE = 1.4;
+const MAX_AXIS_FONT_SCALE = 1.4;
 const LABEL_BOX = { width: 120, height: 28 };
+
+export function useAxisCharacterWidth(): number {
+  return CHARACTER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+}
 
 function AxisLabel({ text, align }: { text: string; align: 'center' | 'right' }): ReactNode {
   return (

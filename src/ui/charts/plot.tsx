@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { AreaRange, Bar, CartesianChart, HorizontalBar, Line, Scatter } from 'victory-native';
+import { AreaRange, Bar, CartesianChart, HorizontalBar, Line, Scatter, type PointsArray } from 'victory-native';
 
 import { useColors } from '../theme';
 import { BREAKDOWN_BAR_HEIGHT, type PlotProps } from './plot-data';
@@ -7,6 +7,7 @@ import { BREAKDOWN_BAR_HEIGHT, type PlotProps } from './plot-data';
 const BAR_SHARE_OF_SLOT = 0.7;
 const MAX_BAR_WIDTH = 36;
 const MAX_DOTTED_MARK_COUNT = 30;
+const LONE_BAND_WIDTH = 16;
 const UNIT_DOMAIN: [number, number] = [0, 1];
 const TOP_CORNERS = { topLeft: 5, topRight: 5 };
 const ALL_CORNERS = { ...TOP_CORNERS, bottomLeft: 5, bottomRight: 5 };
@@ -40,6 +41,12 @@ function BarPlot({ data: { marks, zeroY }, padding }: PlotProps): ReactNode {
   );
 }
 
+/** A band around a single point would have no area. */
+function widenLonePoint(points: PointsArray): PointsArray {
+  if (points.length > 1) return points;
+  return points.flatMap((point) => [-0.5, 0.5].map((side) => ({ ...point, x: point.x + side * LONE_BAND_WIDTH })));
+}
+
 function LinePlot({ data: { marks }, padding }: PlotProps): ReactNode {
   const { series } = useColors();
   const hasBand = marks.some((mark) => mark.lowY !== null);
@@ -62,8 +69,8 @@ function LinePlot({ data: { marks }, padding }: PlotProps): ReactNode {
       {({ points }) =>
         hasBand && (
           <AreaRange
-            upperPoints={points.highY}
-            lowerPoints={points.lowY}
+            upperPoints={widenLonePoint(points.highY)}
+            lowerPoints={widenLonePoint(points.lowY)}
             color={series}
             opacity={0.18}
             connectMissingData

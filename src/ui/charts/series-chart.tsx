@@ -1,13 +1,12 @@
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { Text } from '../text';
 import { createStylesHook, SPACE } from '../theme';
-import { Axes, AXIS_FONT_SIZE, MAX_AXIS_FONT_SCALE } from './axes';
+import { Axes, useAxisCharacterWidth } from './axes';
 import type { Mark, PlotData, PlotProps } from './plot-data';
 
 const CHART_HEIGHT = 150;
-const DIGIT_WIDTH = AXIS_FONT_SIZE * 0.62;
 
 interface SeriesChartProps {
   kind: 'bar' | 'line';
@@ -42,13 +41,13 @@ function Tooltip({ mark }: { mark: Mark }): ReactNode {
 /** Axes around a plot. Touching or dragging shows the nearest value, and touching that value again hides it. */
 export function SeriesChart({ kind, data, Plot }: SeriesChartProps): ReactNode {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+  const characterWidth = useAxisCharacterWidth();
   const [plotWidth, setPlotWidth] = useState(1);
   const [touchedMark, setTouchedMark] = useState<Mark | null>(null);
   const selectedMark = touchedMark && data.marks.includes(touchedMark) ? touchedMark : null;
 
   // The labels take their room from the padding and not from the canvas, because a resized canvas is slow to redraw.
-  const left = Math.max(...data.yTicks.map((tick) => tick.label.length)) * DIGIT_WIDTH * fontScale + SPACE.sm;
+  const left = Math.max(...data.yTicks.map((tick) => tick.label.length)) * characterWidth + SPACE.sm;
   const padding = useMemo(() => ({ top: SPACE.sm, right: SPACE.sm, bottom: SPACE.xl, left }), [left]);
 
   const findTouchedMark = (event: GestureResponderEvent): Mark =>
