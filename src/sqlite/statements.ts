@@ -152,9 +152,11 @@ export function buildUpsert(table: TableName, rows: readonly Record<string, unkn
   const columns = getColumnNames(table);
   const values = columns.map((_, index) => `value ->> ${index}`);
   const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
+  // MATERIALIZED makes SQLite parse each row once, instead of once for every column.
   // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
   return createFragment(
-    `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?) WHERE true
+    `WITH parsedRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM parsedRows WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     serializeRows(rows.map((row) => columns.map((column) => row[column]))),
   );

@@ -1,12 +1,10 @@
-import { requireNativeModule } from 'expo';
+// The JavaScript of each Expo module is real. `picker`, `print` and `sharing` are jest-expo's mocks of their native halves.
+import picker from 'expo-document-picker/build/ExpoDocumentPicker';
 import { Directory, File, Paths } from 'expo-file-system';
+import print from 'expo-print/build/ExponentPrint';
+import sharing from 'expo-sharing/build/SharingNativeModule';
 
 import { deviceFiles } from '@/device/files';
-
-// The JavaScript of each Expo module is real. Only its native half is replaced, by jest-expo.
-const picker = requireNativeModule('ExpoDocumentPicker');
-const sharing = requireNativeModule('ExpoSharing');
-const print = requireNativeModule('ExpoPrint');
 
 function createCacheFile(directoryName, name, text) {
   const file = new File(Paths.cache, directoryName, name);
