@@ -9,6 +9,7 @@ import {
 } from './calendar';
 
 const TRAILING_DAY_COUNTS = { days30: 30, days90: 90, days365: 365 };
+const ALL_DATES: DateRange = { from: '0000-01-01', to: '9999-12-31' };
 const MONTH_COUNTS = { month: 1, year: 12 };
 
 export type CalendarUnit = keyof typeof MONTH_COUNTS;
@@ -21,9 +22,6 @@ export interface CalendarPeriod {
 
 export type Period =
   { kind: keyof typeof TRAILING_DAY_COUNTS } | { kind: 'all' } | CalendarPeriod | { kind: 'custom'; range: DateRange };
-
-/** Any period but `all`, whose dates depend on the records. */
-type BoundedPeriod = Exclude<Period, { kind: 'all' }>;
 
 export function isCalendarPeriod(period: Period): period is CalendarPeriod {
   return period.kind in MONTH_COUNTS;
@@ -48,10 +46,22 @@ export function countDays({ from, to }: DateRange): number {
   return countDaysBetween(from, to) + 1;
 }
 
-export function getPeriodRange(period: BoundedPeriod, today: LocalDate): DateRange {
+/** The dates to query. */
+export function getPeriodRange(period: Period, today: LocalDate): DateRange {
+  if (period.kind === 'all') return ALL_DATES;
   if (period.kind === 'custom') return period.range;
   if (isCalendarPeriod(period)) return getCalendarRange(period);
   return getTrailingRange(today, TRAILING_DAY_COUNTS[period.kind]);
+}
+
+/** The dates to show. For `all` they are the earliest and latest of `recordDates`, which can be after `today`. */
+export function getDisplayRange(period: Period, today: LocalDate, recordDates: readonly LocalDate[]): DateRange {
+  if (period.kind !== 'all') return getPeriodRange(period, today);
+  if (recordDates.length === 0) return { from: today, to: today };
+  return {
+    from: recordDates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    to: recordDates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
 }
 
 /** The dates that `period` is compared with. A month or year still in progress is compared with an equal part. */

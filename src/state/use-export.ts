@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { getLocalDate } from '@/domain/moment';
 import { getPaperSize, type Report } from '@/formats/report/report';
@@ -44,7 +45,9 @@ export function useExport(): Exporter {
     const today = getLocalDate(getNow());
     const paperSize = getPaperSize(locale.regionCode);
     const byline = joinDetails(t('common.appName'), formatDate(today));
-    const html = renderReport(report, { language: i18n.language, paperSize, byline, formatNumber });
+    // iOS prints with WebKit, which does not repeat a thead.
+    const splitsTables = Platform.OS === 'ios';
+    const html = renderReport(report, { language: i18n.language, paperSize, byline, splitsTables, formatNumber });
     await files.sharePdf({ baseName: report.baseName ?? `${report.title} ${today}`, html, paperSize });
   }
 

@@ -5,7 +5,7 @@ import { getPeriodRange, getPreviousRange } from '@/domain/period';
 import { selectBucketUnit, splitIntoBuckets } from '@/domain/statistics/buckets';
 
 import { ALL_TIME, createGarage, queryStatistics } from '../statistics/support';
-import { logRide } from '../support/logbook';
+import { logReading, logRide } from '../support/logbook';
 import { logExpense } from '../support/upkeep';
 
 const TODAY = '2026-06-15';
@@ -53,6 +53,28 @@ describe('periods', () => {
     expect(await queryStatistics(logbook, { period: ALL_TIME })).toMatchObject({
       range: { from: '2019-03-04', to: '2026-09-01' },
       totals: { distanceKm: 10, cost: 80_000 },
+    });
+  });
+
+  test('All is not stretched by a reading that adds no distance', async () => {
+    const logbook = await createGarage();
+    await logRide(logbook, { when: '2019-03-04', distanceKm: 10 });
+    expect((await queryStatistics(logbook, { period: ALL_TIME })).range).toEqual({
+      from: '2019-03-04',
+      to: '2019-03-04',
+    });
+  });
+
+  test('All includes the days of unlogged distance', async () => {
+    const logbook = await createGarage();
+    await logReading(logbook, { odometerKm: 1300 });
+    expect((await queryStatistics(logbook, { period: ALL_TIME })).range).toEqual({ from: '2026-06-02', to: TODAY });
+  });
+
+  test('All is today when nothing is logged', async () => {
+    expect((await queryStatistics(await createGarage([]), { period: ALL_TIME })).range).toEqual({
+      from: TODAY,
+      to: TODAY,
     });
   });
 

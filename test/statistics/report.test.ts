@@ -51,6 +51,13 @@ test('a section without content is left out, with its title', () => {
   expect(extractText(html).trim()).toBe('Title Subtitle');
 });
 
+test('a split table has a header in each block, every row once, and one total', () => {
+  const rows = [...'abcdefghijklmnopqrstuvwxyz'].map((letter) => [letter]);
+  const sections = [{ kind: 'table', columns: [{ label: 'Header' }], rows, totalRow: ['Total'] }];
+  const html = renderTestReport({ title: '', subtitle: '', sections }, { splitsTables: true });
+  expect(extractText(html).trim()).toBe('Header a b c d e f g h i j k l m Header n o p q r s t u v w x y z Total');
+});
+
 test('a line is not drawn across a missing value', () => {
   const points = [1, 2, null, 3].map((value) => ({ label: '', value }));
   const html = renderSections({ kind: 'charts', charts: [{ kind: 'line', title: 'Line', points }] });

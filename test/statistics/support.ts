@@ -26,8 +26,9 @@ export async function queryHabits(logbook, query = {}) {
   return readChargingHabits(logbook, getChargeScope(await queryStatistics(logbook, query)));
 }
 
-export function renderTestReport(report, { formatter } = createTestFormatting()) {
-  return renderReport(report, { language: 'en', paperSize: 'a4', byline: '', formatNumber: formatter.formatNumber });
+export function renderTestReport(report, options = {}) {
+  const { formatNumber } = createTestFormatting().formatter;
+  return renderReport(report, { language: 'en', paperSize: 'a4', byline: '', formatNumber, ...options });
 }
 
 /** The visible text of `html`, with single spaces between elements. */
@@ -41,7 +42,7 @@ export async function queryReportText(logbook, query = {}, formatting = createTe
     await queryHabits(logbook, query),
     formatting,
   );
-  return extractText(renderTestReport(report, formatting));
+  return extractText(renderTestReport(report));
 }
 
 export function indexByLabel(figures, key = 'value') {

@@ -24,7 +24,7 @@ export interface LevelSummary {
 
 export interface ChargingHabits {
   overall: ChargeSummary;
-  /** Home, public and unknown, where there are charges. Their labels are null. */
+  /** Home, public and unknown, with null labels. Empty when no charge is marked as home or public. */
   locationTypes: LocationSummary[];
   mainLocations: LocationSummary[];
   startLevels: LevelSummary | null;
@@ -59,9 +59,10 @@ export function computeChargingHabits(
   endLevels: LevelHistogram,
 ): ChargingHabits {
   const labelledGroups = groups.filter((group) => group.locationLabel !== null);
+  const unlabelledGroups = groups.map((group) => ({ ...group, locationLabel: null }));
   return {
     overall: summarizeCharges(groups),
-    locationTypes: summarizeLocations(groups.map((group) => ({ ...group, locationLabel: null }))),
+    locationTypes: groups.some((group) => group.isHome !== null) ? summarizeLocations(unlabelledGroups) : [],
     mainLocations: summarizeLocations(labelledGroups).slice(0, MAIN_LOCATION_COUNT),
     startLevels: summarizeLevels(startLevels, (levelPct) => levelPct < LOW_BATTERY_PCT),
     endLevels: summarizeLevels(endLevels, (levelPct) => levelPct === FULL_BATTERY_PCT),

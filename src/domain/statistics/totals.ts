@@ -9,6 +9,8 @@ import type { Vehicle } from '../vehicle';
 /** What one vehicle's records in a period add up to. Amounts are in thousandths. */
 export interface Activity {
   vehicle: Vehicle;
+  /** Includes the first and last day with distance, a charge or an expense. */
+  activeDates: LocalDate[];
   distanceKm: number;
   kmByDate: ReadonlyMap<LocalDate, number>;
   unloggedKm: number;

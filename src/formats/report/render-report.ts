@@ -9,12 +9,16 @@ const FULL_CHART_WIDTH = 510;
 const HALF_CHART_WIDTH = 245;
 /** A section with at most this many rows is kept on one page. */
 const MAX_COMPACT_ROW_COUNT = 10;
+/** Fits on one Letter page even when every row wraps to three lines. */
+const BLOCK_ROW_COUNT = 13;
 
 export interface RenderOptions extends Pick<LayoutOptions, 'formatNumber'> {
   language: string;
   paperSize: PaperSize;
   /** The line above the title, which says what made the report and when. */
   byline: string;
+  /** For a print engine that does not repeat a table's header after a page break. */
+  splitsTables?: boolean;
 }
 
 function renderFigure({ label, value, detail }: Figure): Markup {
@@ -34,9 +38,23 @@ function renderTable({ columns, rows, totalRow }: Table): Markup {
   </table>`;
 }
 
+/** Each block is a table with its own header, and no page breaks inside it. */
+function renderTableBlocks({ columns, rows, totalRow }: Table): Markup {
+  const blocks: Markup[] = [];
+  for (let start = 0; start < rows.length; start += BLOCK_ROW_COUNT) {
+    const end = start + BLOCK_ROW_COUNT;
+    const table = { columns, rows: rows.slice(start, end), totalRow: end >= rows.length ? totalRow : undefined };
+    blocks.push(markup`<div class="block">${renderTable(table)}</div>`);
+  }
+  return markup`${blocks}`;
+}
+
 /** Returns null when `section` has no content. */
 function renderSectionBody(section: ReportSection, options: RenderOptions): Markup | null {
-  if (section.kind === 'table') return section.rows.length > 0 ? renderTable(section) : null;
+  if (section.kind === 'table') {
+    if (section.rows.length === 0) return null;
+    return options.splitsTables ? renderTableBlocks(section) : renderTable(section);
+  }
   if (section.kind !== 'charts') {
     const { kind, figures } = section;
     return figures.length > 0 ? markup`<dl class="${kind}">${figures.map(renderFigure)}</dl>` : null;

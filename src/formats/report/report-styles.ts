@@ -32,7 +32,8 @@ export const REPORT_STYLES = markup`
 
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   thead { display: table-header-group; break-inside: avoid; }
-  tr, dl div, figure { break-inside: avoid; }
+  tr, dl div, figure, .block { break-inside: avoid; }
+  .block + .block { margin-top: 8pt; }
   th, td { padding: 4pt 0 4pt 10pt; border-bottom: 0.5pt solid var(--line); text-align: left; vertical-align: top; }
   th:first-child, td:first-child { padding-left: 0; }
   th { font-size: 8.5pt; color: var(--muted); border-bottom-color: var(--muted); vertical-align: bottom; overflow-wrap: normal; }

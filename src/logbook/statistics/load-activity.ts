@@ -7,6 +7,8 @@ import type { Reader } from '../repository';
 import { matchRange } from '../rows';
 import { loadUsage } from '../timeline/load-usage';
 
+const DATE_EXTENT = { firstDate: ['min', 'localDate'], lastDate: ['max', 'localDate'] } as const;
+
 interface ActivityFilter {
   vehicleId: string;
   localDate: ReturnType<typeof matchRange>;
@@ -32,13 +34,23 @@ export async function loadActivity(reader: Reader, vehicle: Vehicle, range: Date
     loadUsage(reader, vehicle, range),
     reader.aggregateRows('charges', {
       where,
-      measures: { chargedKwh: ['sum', 'energyKwh'], unknownCostCount: ['count', 'energyKwh', { totalCost: null }] },
+      measures: {
+        ...DATE_EXTENT,
+        chargedKwh: ['sum', 'energyKwh'],
+        unknownCostCount: ['count', 'energyKwh', { totalCost: null }],
+      },
     }),
-    reader.aggregateRows('expenses', { where, groupBy: ['category'], measures: { amount: ['sum', 'amount'] } }),
+    reader.aggregateRows('expenses', {
+      where,
+      groupBy: ['category'],
+      measures: { ...DATE_EXTENT, amount: ['sum', 'amount'] },
+    }),
   ]);
+  const extentDates = [charges, ...categoryCosts].flatMap((row) => [row?.firstDate, row?.lastDate]);
   return {
     ...usage,
     vehicle,
+    activeDates: [...usage.kmByDate.keys(), ...extentDates.flatMap((date) => date ?? [])],
     consumption: await loadConsumption(reader, where, usage.efficiency),
     chargedKwh: charges?.chargedKwh ?? 0,
     unknownCostCount: charges?.unknownCostCount ?? 0,

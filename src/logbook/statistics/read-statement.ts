@@ -1,5 +1,5 @@
 import type { DateRange } from '@/domain/calendar';
-import type { Period } from '@/domain/period';
+import { getDisplayRange, getPeriodRange, type Period } from '@/domain/period';
 import { getLocationKey, summarizeLocations, type LocationSummary } from '@/domain/statistics/charge-groups';
 import { buildStatement, type Statement } from '@/domain/statistics/statement';
 import type { Vehicle } from '@/domain/vehicle';
@@ -7,7 +7,6 @@ import type { Vehicle } from '@/domain/vehicle';
 import { getToday, type Logbook } from '../logbook';
 import { getRow, loadSettings, matchRange } from '../rows';
 import { loadChargeGroups } from './read-charging-habits';
-import { resolveRange } from './resolve-range';
 
 export interface StatementQuery {
   vehicleId: string;
@@ -31,16 +30,16 @@ export function readStatement(
   return logbook.runRead(async (reader) => {
     const { currency } = await loadSettings(reader);
     const vehicle = await getRow(reader, 'vehicles', vehicleId);
-    const range = await resolveRange(reader, period, [vehicleId], getToday(logbook));
-    const where = { vehicleId, localDate: matchRange(range) };
+    const today = getToday(logbook);
+    const where = { vehicleId, localDate: matchRange(getPeriodRange(period, today)) };
     const locations = summarizeLocations(await loadChargeGroups(reader, where));
-    const charges = (await reader.listRows('charges', { where })).filter((charge) =>
-      isIncluded(getLocationKey(charge)),
-    );
+    const charges = await reader.listRows('charges', { where });
+    const chargeDates = charges.map((charge) => charge.localDate);
+    const includedCharges = charges.filter((charge) => isIncluded(getLocationKey(charge)));
     return {
-      ...buildStatement(charges, currency),
+      ...buildStatement(includedCharges, currency),
       vehicle,
-      range,
+      range: getDisplayRange(period, today, chargeDates),
       locations: locations.map((location) => ({ ...location, isIncluded: isIncluded(location.key) })),
     };
   });

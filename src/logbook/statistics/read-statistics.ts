@@ -1,5 +1,5 @@
 import type { DateRange } from '@/domain/calendar';
-import { getPreviousRange, type Period } from '@/domain/period';
+import { getDisplayRange, getPeriodRange, getPreviousRange, type Period } from '@/domain/period';
 import { selectBucketUnit, splitIntoBuckets } from '@/domain/statistics/buckets';
 import { computeStatistics, type PeriodStatistics } from '@/domain/statistics/statistics';
 import { computeTotals, type Activity, type Totals } from '@/domain/statistics/totals';
@@ -9,7 +9,6 @@ import { getToday, type Logbook } from '../logbook';
 import { loadVehicles } from '../vehicles/read-vehicles';
 import { loadActivity } from './load-activity';
 import { loadBucketSums } from './load-bucket-sums';
-import { resolveRange } from './resolve-range';
 
 export interface StatisticsQuery {
   period: Period;
@@ -37,17 +36,17 @@ export function readStatistics(
     const selectedVehicle = allVehicles.find((vehicle) => vehicle.id === vehicleId) ?? null;
     const vehicles = selectedVehicle ? [selectedVehicle] : allVehicles;
     const vehicleIds = vehicles.map((vehicle) => vehicle.id);
+    // Concurrent, so that the database thread sums one vehicle while JavaScript traces another.
     const loadActivities = (range: DateRange): Promise<Activity[]> =>
       Promise.all(vehicles.map((vehicle) => loadActivity(reader, vehicle, range)));
 
-    const range = await resolveRange(reader, period, vehicleIds, today);
+    const activities = await loadActivities(getPeriodRange(period, today));
+    const activeDates = activities.flatMap((activity) => activity.activeDates);
+    const range = getDisplayRange(period, today, activeDates);
     const bucketUnit = selectBucketUnit(range);
-    const bucketRanges = splitIntoBuckets(range, bucketUnit, firstWeekday);
-    // Concurrent, so that the database thread keeps summing while JavaScript traces an odometer.
-    const [activities, buckets] = await Promise.all([
-      loadActivities(range),
-      Promise.all(bucketRanges.map((bucket) => loadBucketSums(reader, vehicleIds, bucket))),
-    ]);
+    const buckets = await Promise.all(
+      splitIntoBuckets(range, bucketUnit, firstWeekday).map((bucket) => loadBucketSums(reader, vehicleIds, bucket)),
+    );
     const previousRange = getPreviousRange(period, today);
     return {
       ...computeStatistics({ range, today, bucketUnit, buckets, activities }),

@@ -1,18 +1,13 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChargingHabits } from '@/domain/statistics/charging-habits';
 import type { PeriodStatistics } from '@/domain/statistics/statistics';
 import { getChargeScope, readChargingHabits } from '@/logbook/statistics/read-charging-habits';
-import type { Statistics } from '@/logbook/statistics/read-statistics';
 import { useRead } from '@/state/use-read';
 import { AsyncContent } from '@/ui/async-content';
 import { Card, Divider } from '@/ui/card';
-import { MenuRow } from '@/ui/menu-row';
 
 import { useFormEnvironment } from '../form/use-zod-form';
-import { openScreen } from '../shared/routes';
 import { ComparisonList } from './comparison-list';
 import { describeCharging } from './content/describe-charging';
 import { FigureRows, Notes, StatGrid } from './figure-views';
@@ -26,7 +21,7 @@ function HabitCards({ habits }: { habits: ChargingHabits }): ReactNode {
       <Card title={t('chargingHabits.title')}>
         <StatGrid figures={figures} />
         <Notes notes={notes} />
-        <Divider />
+        {locationTypes.rows.length > 0 && <Divider />}
         <ComparisonList comparison={locationTypes} />
       </Card>
       {mainLocations.rows.length > 0 && (
@@ -49,25 +44,5 @@ export function ChargingCards({ statistics }: { statistics: PeriodStatistics }):
     <AsyncContent result={useRead(readChargingHabits, getChargeScope(statistics))}>
       {(habits) => habits.overall.chargeCount > 0 && <HabitCards habits={habits} />}
     </AsyncContent>
-  );
-}
-
-/** Opens the statement of the vehicle that charged the most, which is the likeliest one to claim for. */
-export function StatementCard({ statistics }: { statistics: Statistics }): ReactNode {
-  const { t } = useTranslation();
-  const [mostCharged] = [...statistics.vehicles].sort(
-    (left, right) => right.totals.chargedKwh - left.totals.chargedKwh,
-  );
-  const vehicle = statistics.selectedVehicle ?? mostCharged?.vehicle;
-  if (!vehicle) return null;
-  return (
-    <Card>
-      <MenuRow
-        label={t('statement.title')}
-        detail={t('statement.purpose')}
-        icon={ReceiptText}
-        onPress={() => openScreen('/statement', { vehicleId: vehicle.id })}
-      />
-    </Card>
   );
 }

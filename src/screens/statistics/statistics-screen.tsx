@@ -24,11 +24,12 @@ import { Caption } from '@/ui/text';
 import { useFormEnvironment } from '../form/use-zod-form';
 import { PeriodPicker } from '../period/period-picker';
 import { getVehicleOptions } from '../shared/options';
-import { ChargingCards, StatementCard } from './charging-cards';
+import { ChargingCards } from './charging-cards';
 import { ComparisonList } from './comparison-list';
 import { buildStatisticsReport } from './content/build-report';
 import { describeVehicles } from './content/describe-vehicles';
 import { SavingsCard } from './savings-card';
+import { StatementCard } from './statement-card';
 import { StatisticsCharts } from './statistics-charts';
 import { TotalsCard } from './totals-card';
 

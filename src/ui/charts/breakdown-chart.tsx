@@ -28,7 +28,7 @@ export function BreakdownChart({ data, Plot }: BreakdownChartProps): ReactNode {
       </View>
       {data.marks.map(({ label, valueLabel }) => (
         <Row key={label} justify="space-between" align="flex-start" style={[styles.row, { height: rowHeight }]}>
-          <Text color="muted" numberOfLines={1}>
+          <Text color="muted" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
           <Text variant="strong" numberOfLines={1} style={styles.value}>
