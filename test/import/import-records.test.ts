@@ -149,6 +149,11 @@ describe('undo', () => {
     for (const table of ['charges', 'jobs', 'expenses']) expect(await readRows(logbook, table)).toEqual([]);
   });
 
+  test('removes every batch of a long import', async () => {
+    await undoImport(logbook, (await importFile(logbook, LONG_LOG)).importId);
+    expect(await readRows(logbook, 'rides')).toEqual([]);
+  });
+
   test('finds the last import from the records alone', async () => {
     expect(await readLastImport(logbook)).toBeNull();
     const first = await importFile(logbook, readExample('drivvo-electric.csv'));

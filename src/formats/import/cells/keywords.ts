@@ -8,7 +8,7 @@ type Keywords<Value> = readonly (readonly [RegExp, Value])[];
 
 export function matchKeyword<Value>(keywords: Keywords<Value>, text: string): Value | null {
   if (text === '') return null;
-  const folded = foldText(text);
+  const folded = foldText(text).replace(/\.$/, '');
   return keywords.find(([pattern]) => pattern.test(folded))?.[1] ?? null;
 }
 

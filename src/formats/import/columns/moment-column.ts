@@ -61,8 +61,9 @@ function formatLocalTime({ secondOfDay }: TimeOfDay): string {
 function createMoment(localDate: LocalDate, time: TimeOfDay, offsetMinutes: number | null): Moment {
   const localTime = formatLocalTime(time);
   if (offsetMinutes === null) {
-    // The same instant as createLocalMoment gives, without its slower general parser.
-    return { at: Date.parse(`${localDate}T${localTime}`) + (time.secondOfDay % 60) * 1000, localDate, localTime };
+    // Unlike createLocalMoment, this keeps the seconds, which tell apart two sessions within a minute.
+    const [year = 0, month = 1, day] = localDate.split('-').map(Number);
+    return { at: new Date(year, month - 1, day, 0, 0, time.secondOfDay).getTime(), localDate, localTime };
   }
   const at = getWallClockMs(localDate, time) - offsetMinutes * MS_PER_MINUTE;
   return offsetMinutes === 0 ? createMomentAt(at) : { at, localDate, localTime };

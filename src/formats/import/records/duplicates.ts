@@ -27,14 +27,32 @@ function getIdentity({ kind, facts }: RecordContent): string {
   }
 }
 
-/** The tests of sameness, strictest first. A null key never matches. */
-const KEY_FUNCTIONS: ((occurrence: Occurrence) => string | null)[] = [
+/** Two occurrences match when their keys are equal and not null. */
+type KeyFunction = (occurrence: Occurrence) => string | null;
+
+/** Strictest first. */
+const KEY_FUNCTIONS: KeyFunction[] = [
   ({ moment, content }) => `${moment.localDate} ${moment.localTime ?? '00:00'} ${getIdentity(content)}`,
   // A UTC time gives another local time after the device has changed zone.
   ({ moment, content }) => `${Math.floor(moment.at / MS_PER_MINUTE)} ${getIdentity(content)}`,
   // A charge that was still running at the last export has the same start, and more energy.
   ({ moment, content }) => (content.kind === 'charges' && moment.localTime !== null ? String(moment.at) : null),
 ];
+
+async function indexByKey(
+  occurrences: Occurrence[],
+  getKey: KeyFunction,
+  reportProgress: ReportProgress,
+): Promise<Map<string | null, Occurrence[]>> {
+  const index = new Map<string | null, Occurrence[]>();
+  function addOccurrence(occurrence: Occurrence): void {
+    const key = getKey(occurrence);
+    if (key !== null && !index.has(key)) index.set(key, []);
+    index.get(key)?.push(occurrence);
+  }
+  await forEachBatch(occurrences, (batch) => batch.forEach(addOccurrence), reportProgress);
+  return index;
+}
 
 /**
  * Finds the `candidates` that `known` already holds. Each known record matches one candidate at most,
@@ -47,28 +65,25 @@ export async function findDuplicates(
 ): Promise<Set<Occurrence>> {
   const duplicates = new Set<Occurrence>();
   const matched = new Set<Occurrence>();
-  for (const getKey of KEY_FUNCTIONS) {
-    if (matched.size === Math.min(known.length, candidates.length)) break;
-    const knownByKey = new Map<string | null, Occurrence[]>();
+  const reportMatches = (): Promise<void> => reportProgress(duplicates.size / candidates.length);
 
-    function indexKnown(occurrence: Occurrence): void {
-      const key = matched.has(occurrence) ? null : getKey(occurrence);
-      if (key === null) return;
-      const group = knownByKey.get(key) ?? [];
-      group.push(occurrence);
-      knownByKey.set(key, group);
-    }
-
+  async function matchByKey(getKey: KeyFunction): Promise<void> {
+    const knownByKey = await indexByKey(
+      known.filter((occurrence) => !matched.has(occurrence)),
+      getKey,
+      reportMatches,
+    );
     function matchCandidate(candidate: Occurrence): void {
       const match = duplicates.has(candidate) ? undefined : knownByKey.get(getKey(candidate))?.pop();
       if (!match) return;
       matched.add(match);
       duplicates.add(candidate);
     }
-
-    const reportMatches = (): Promise<void> => reportProgress(duplicates.size / candidates.length);
-    await forEachBatch(known, (batch) => batch.forEach(indexKnown), reportMatches);
     await forEachBatch(candidates, (batch) => batch.forEach(matchCandidate), reportMatches);
+  }
+
+  for (const getKey of KEY_FUNCTIONS) {
+    if (matched.size < Math.min(known.length, candidates.length)) await matchByKey(getKey);
   }
   return duplicates;
 }
