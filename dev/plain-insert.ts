@@ -24,6 +24,8 @@ export async function measurePlainInsert(rowCount: number): Promise<number> {
     'eco',
   ]);
   const database = await openDatabaseAsync(DATABASE_NAME);
+  // With the default cache, the insert would spend most of its time reading pages back.
+  await database.execAsync('PRAGMA cache_size = -32768');
   await database.execAsync(
     `CREATE TABLE rides (${columns}, PRIMARY KEY (id)); CREATE INDEX ridesByTime ON rides (vehicleId, at)`,
   );
