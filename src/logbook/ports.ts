@@ -18,7 +18,7 @@ export interface OutgoingFile {
   chunks: readonly (string | Uint8Array)[];
 }
 
-export interface PdfRequest {
+interface PdfRequest {
   baseName: string;
   html: string;
   paperSize: 'a4' | 'letter';

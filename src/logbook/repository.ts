@@ -47,10 +47,7 @@ export interface AggregateQuery<Row, Group extends Column<Row>, Measures> extend
   measures: Measures;
 }
 
-export type AggregateRow<Row, Group extends Column<Row>, Measures extends Record<string, Measure<Row>>> = Pick<
-  Row,
-  Group
-> & {
+type AggregateRow<Row, Group extends Column<Row>, Measures extends Record<string, Measure<Row>>> = Pick<Row, Group> & {
   -readonly [Name in keyof Measures]: Measures[Name][0] extends 'count' | 'sum'
     ? number
     : Row[Measures[Name][1]] | null;

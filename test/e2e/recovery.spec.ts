@@ -65,6 +65,18 @@ test('the Garage shows a reminder after 30 days without a backup, until it is di
   await expect(app.getGroup('Backup reminder')).toBeHidden();
 });
 
+test('a double tap on Save stores one ride', async ({ app }) => {
+  await app.startWithVehicle(SCOOTER);
+  await app.tapButton('Log ride');
+  await app.fillForm({ Distance: '7' });
+  await app.getButton('Save').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect(app.getGroup('Overview')).toContainText('17 km');
+  await expect(app.getRow('7.0 km')).toHaveCount(1);
+});
+
 test('markup in a name is shown as text', async ({ app }) => {
   const name = '<img src=x onerror=alert(1)> {{count}}';
   await startWithBackup(app, STORED_BACKUP.replace('Commuter', name));
