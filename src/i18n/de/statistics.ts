@@ -110,7 +110,7 @@ export const period = {
     days30: '30 Tage',
     days90: '90 Tage',
     days365: 'Jahr',
-    all: 'Alles',
+    all: 'Alle',
     other: 'Mehr',
     month: 'Monat',
     year: 'Kalenderjahr',

@@ -11,9 +11,8 @@ import type { Comparison, ComparisonRow } from './content/comparison';
 import { Notes } from './figure-views';
 
 const CHARACTER_WIDTH = 7.5;
-const MIN_CHARACTER_COUNT = 9;
 
-function ComparisonItem({ row, columnWidth }: { row: ComparisonRow; columnWidth: number }): ReactNode {
+function ComparisonItem({ row, valueWidth }: { row: ComparisonRow; valueWidth: number }): ReactNode {
   const [mainFigure, ...otherFigures] = row.figures;
   return (
     <Column role="group" aria-label={row.name} gap="sm">
@@ -24,8 +23,10 @@ function ComparisonItem({ row, columnWidth }: { row: ComparisonRow; columnWidth:
       <Meter fraction={row.share} />
       <View style={styles.figures}>
         {otherFigures.map(({ label, value }) => (
-          <View key={label} accessible style={[styles.figure, { width: columnWidth }]}>
-            <Text variant="label">{value}</Text>
+          <View key={label} accessible style={styles.figure}>
+            <Text variant="label" style={{ minWidth: valueWidth }}>
+              {value}
+            </Text>
             <Caption>{label}</Caption>
           </View>
         ))}
@@ -38,13 +39,13 @@ export function ComparisonList({ comparison }: { comparison: Comparison }): Reac
   const { fontScale } = useWindowDimensions();
   // One width for the longest value lines each figure up with the same figure of the other rows.
   const lengths = comparison.rows.flatMap((row) => row.figures.slice(1).map((figure) => figure.value.length));
-  const columnWidth = Math.max(MIN_CHARACTER_COUNT, ...lengths) * CHARACTER_WIDTH * fontScale + SPACE.sm;
+  const valueWidth = Math.max(...lengths) * CHARACTER_WIDTH * fontScale;
   return (
     <>
       {comparison.rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
-          <ComparisonItem row={row} columnWidth={columnWidth} />
+          <ComparisonItem row={row} valueWidth={valueWidth} />
         </Fragment>
       ))}
       <Notes notes={comparison.notes} />
