@@ -40,6 +40,11 @@ test('a row of units below the header is part of the header', async () => {
   expect(result).toMatchObject({ rides: { rows: 1, km: 16.09344, kwh: 0.2 }, questions: [], skipped: [] });
 });
 
+test('a second table below the first is read with its own header', async () => {
+  const result = await dryRun(['Date,km', '2026-03-01,10', '', 'Date,kWh,Cost', '2026-03-02,30,9']);
+  expect(result).toMatchObject({ rides: { rows: 1, km: 10 }, charges: { rows: 1, kwh: 30 }, skipped: [] });
+});
+
 test('a line number counts the line breaks within earlier cells', async () => {
   const { skipped } = await dryRun(['Date,km,Note', '2026-03-01,10,"two', 'lines"', '', '2026-03-02,0,']);
   expect(skipped).toEqual([{ line: 5, reason: 'noDistance' }]);

@@ -70,6 +70,11 @@ describe('Tesla', () => {
 describe('Fuelio', () => {
   const text = readExampleText('fuelio-electric.csv');
 
+  test('finds the vehicle below a comment', async () => {
+    const record = await readFirstRecord(text.replace('\n', '\n# Source: phone\n'));
+    expect(record.vehicle).toBe('Blue Hatch');
+  });
+
   test('keeps only the electric rows of a two-tank car', async () => {
     const result = await dryRun(text.replace('"kWh"', '"Fuel (litres)"').replace('"602"', '"110"'));
     expect(result.charges).toMatchObject({ rows: 3, kwh: 93.52 });

@@ -11,7 +11,7 @@ import type { Header } from './tables/header';
  * Header names separated by `|`, in order of preference. Letter case, accents, punctuation and a unit
  * such as `(km)` or `in kWh` are ignored.
  */
-export type HeaderNames = string;
+type HeaderNames = string;
 
 /** Names, a zero-based index, or a function that returns an index or -1. */
 export type ColumnSelector = HeaderNames | number | ((headers: Header[], rows: Row[]) => number);

@@ -10,6 +10,8 @@ import type { Grid } from './table';
 /** How far down a section its header is looked for. */
 export const MAX_TITLE_ROW_COUNT = 50;
 
+const DATE_NAME = /^(?:dat[ae]|datum|fecha)$/i;
+
 export interface Section {
   /** Folded, and without its `#` signs. It is '' for the rows before the first title. */
   title: string;
@@ -30,21 +32,34 @@ function getSectionTitle({ cells }: Row): string | null {
   return isTitle ? foldText(firstCell).replace(/^[#\s]+/, '') : null;
 }
 
-/** Splits `rows` at each line such as `## Costs`. A line of that form with data directly below it is a comment. */
+/** True for a header with a plain date column. It is cheap enough to run on every row. */
+function isDateHeader({ cells }: Row): boolean {
+  return !cells.some((cell) => /^\d/.test(String(cell))) && cells.some((cell) => DATE_NAME.test(String(cell)));
+}
+
+/**
+ * Splits `rows` at each title such as `## Costs`, and at each header that differs from the one before.
+ * A line that starts with `#` is a comment when it has a colon, or has data directly below it.
+ */
 export function splitSections(rows: readonly Row[]): Section[] {
-  let section: Section = { title: '', rows: [] };
-  const sections = [section];
+  const sections: Section[] = [{ title: '', rows: [] }];
+  let headerKey: string | null = null;
   rows.forEach((row, index) => {
     const title = getSectionTitle(row);
-    const nextRow = rows[index + 1];
-    if (title === null) {
-      section.rows.push(row);
-    } else if (nextRow && isLabelRow(nextRow)) {
-      section = { title, rows: [] };
-      sections.push(section);
+    if (title !== null) {
+      const nextRow = rows[index + 1];
+      if (title.includes(':') || !nextRow || !isLabelRow(nextRow)) return;
+      sections.push({ title, rows: [] });
+      headerKey = null;
+      return;
     }
+    if (isDateHeader(row)) {
+      if (headerKey !== null && headerKey !== row.cells.join()) sections.push({ title: '', rows: [] });
+      headerKey = row.cells.join();
+    }
+    sections.at(-1)?.rows.push(row);
   });
-  return sections.filter((candidate) => candidate.rows.length > 0);
+  return sections.filter((section) => section.rows.length > 0);
 }
 
 function isUnitName(cell: Cell): boolean {
