@@ -82,6 +82,8 @@ test('a refused file names its cause, and a cancelled import stores nothing', as
   await expect(app.page.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
   await app.answerDialog('Cancel');
   await app.tapButton('Back');
+  await expect(app.page).toHaveURL(/\/vehicle\?/);
+  await app.page.reload();
   await expect(app.getButton('Import from a file')).toBeVisible();
 });
 
