@@ -1,6 +1,6 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 
-export function loadChartEngine(): Promise<void> {
-  return LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+export async function loadChartEngine(): Promise<void> {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
 }

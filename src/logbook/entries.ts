@@ -24,14 +24,14 @@ export async function countEntries(reader: Reader, vehicleId?: string): Promise<
  * Reserves `count` consecutive sequence numbers for new entries, and returns the first.
  * Throws when the logbook would exceed `MAX_ENTRY_COUNT`.
  */
-export async function allocateSequences(writer: Writer, count: number, now: Instant): Promise<number> {
+export async function allocateSequences(writer: Writer, count: number): Promise<number> {
   const metadata = await loadMetadata(writer);
   const lastSequence = metadata.lastSequence + count;
   // lastSequence is an upper bound of the entry count, so most saves skip the count.
   if (lastSequence > MAX_ENTRY_COUNT && (await countEntries(writer)) + count > MAX_ENTRY_COUNT) {
     throw new LogbookError('entryLimit', `Adding ${count} entries exceeds the limit of ${MAX_ENTRY_COUNT}`);
   }
-  await writer.putRows('metadata', [{ ...metadata, lastSequence, unbackedSince: metadata.unbackedSince ?? now }]);
+  await writer.putRows('metadata', [{ ...metadata, lastSequence }]);
   return metadata.lastSequence + 1;
 }
 
@@ -48,7 +48,7 @@ export async function resolveEntry(
   if (table !== 'expenses' && moment && moment.at > now && moment.at !== stored?.at) {
     throw new LogbookError('futureDate', `moment.at ${moment.at} is after the current instant ${now}`);
   }
-  const sequence = stored?.sequence ?? (await allocateSequences(writer, 1, now));
+  const sequence = stored?.sequence ?? (await allocateSequences(writer, 1));
   return { id, vehicleId, ...pickMoment(moment ?? stored ?? createMomentAt(now)), sequence };
 }
 

@@ -30,7 +30,6 @@ export interface HistoryPage<Row> {
   entries: Row[];
   /** By `YYYY-MM`. Each total covers its whole month, including entries on other pages. */
   monthTotals: Map<string, number>;
-  outlierIds: Set<string>;
   /** Undefined on the last page. */
   nextCursor: Row | undefined;
 }
@@ -80,15 +79,20 @@ export function readHistoryPage<Name extends EntryTableName>(
     });
     const [newest] = entries;
     const oldest = entries.at(-1);
-    if (!newest || !oldest) return { entries, monthTotals: new Map(), outlierIds: new Set(), nextCursor: undefined };
+    if (!newest || !oldest) return { entries, monthTotals: new Map(), nextCursor: undefined };
 
     const range = { from: oldest.localDate, to: newest.localDate };
-    const trace = query.table === 'expenses' ? null : await loadOdometerTrace(reader, query.vehicleId, range);
     return {
       entries,
       monthTotals: await loadMonthTotals(reader, query, range),
-      outlierIds: new Set(entries.map((entry) => entry.id).filter((id) => trace?.outlierIds.has(id))),
       nextCursor: entries.length === PAGE_SIZE ? oldest : undefined,
     };
   });
+}
+
+/** The entries in `range` whose odometer contradicts those around it. A read of its own, so that a list need not wait for it. */
+export async function readOutlierIds(logbook: Logbook, vehicleId: string, range: DateRange | null): Promise<string[]> {
+  if (range === null) return [];
+  const { outlierIds } = await logbook.runRead((reader) => loadOdometerTrace(reader, vehicleId, range));
+  return [...outlierIds];
 }

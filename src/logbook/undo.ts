@@ -22,6 +22,6 @@ export function applyUndo(logbook: Logbook, ...undos: Undo[]): Promise<void> {
   return logbook.runTransaction(async (writer) => {
     for (const undo of undos) await writeUndo(writer, undo);
     // Restored rows keep their sequence numbers, but still count towards the entry limit.
-    await allocateSequences(writer, 0, logbook.getNow());
+    await allocateSequences(writer, 0);
   });
 }

@@ -1,9 +1,17 @@
 import { addDays } from '@/domain/calendar';
 import { convertEfficiency, convertToKm } from '@/domain/units';
-import { readHistoryPage } from '@/logbook/read-history';
+import { readOutlierIds } from '@/logbook/read-history';
 import { loadUsage } from '@/logbook/timeline/load-usage';
 
-import { addTestVehicle, createTestLogbook, logCharge, logReading, logRide, VEHICLE_ID } from '../support/logbook';
+import {
+  addTestVehicle,
+  createTestLogbook,
+  logCharge,
+  logReading,
+  logRide,
+  readRows,
+  VEHICLE_ID,
+} from '../support/logbook';
 
 let logbook;
 let vehicle;
@@ -59,8 +67,10 @@ describe('distance', () => {
 
   test.each([11_000, 110])('flags the outlier %d in its list', async (outlierKm) => {
     await logOdometers([1000, outlierKm, 1200]);
-    const page = await readHistoryPage(logbook, { table: 'readings', vehicleId: VEHICLE_ID, searchText: '' });
-    expect(page.entries.filter((entry) => page.outlierIds.has(entry.id))).toMatchObject([{ odometerKm: outlierKm }]);
+    const outlierIds = await readOutlierIds(logbook, VEHICLE_ID, { from: '2026-05-01', to: '2026-05-03' });
+    expect(await readRows(logbook, 'readings', { where: { id: { in: outlierIds } } })).toMatchObject([
+      { odometerKm: outlierKm },
+    ]);
   });
 
   test('does not include a correction', async () => {

@@ -31,7 +31,7 @@ export async function putDueExpenses(logbook: Logbook, writer: Writer, recurrenc
   );
   if (occurrences.length === 0) return;
 
-  const firstSequence = await allocateSequences(writer, occurrences.length, logbook.getNow());
+  const firstSequence = await allocateSequences(writer, occurrences.length);
   const expenses = occurrences.map((occurrence, index) => ({ ...occurrence, sequence: firstSequence + index }));
   const advancedRecurrences = recurrences.map((recurrence) => advanceSchedule(recurrence, today));
   await writer.putRows('expenses', expenses);

@@ -45,7 +45,7 @@ export function importRecords(
       const vehicle = vehicles.get(record.vehicle.key);
       return vehicle && !storedRecords.has(record) ? { record, vehicle } : [];
     });
-    const firstSequence = await allocateSequences(writer, newRecords.length, logbook.getNow());
+    const firstSequence = await allocateSequences(writer, newRecords.length);
     const importId = createImportId(firstSequence);
 
     function assignEntry({ moment, content }: ImportRecord, vehicle: Vehicle, index: number): AssignedRecord {

@@ -9,10 +9,10 @@ import { loadCorrectionInstants } from '../timeline/load-usage';
 
 export async function loadRangeHistory(reader: Reader, vehicle: Vehicle): Promise<RangeHistory> {
   const query = { where: { vehicleId: vehicle.id }, ...NEWEST_FIRST };
-  return {
-    vehicle,
-    rides: sortTimeline(await reader.listRows('rides', { ...query, limit: HISTORY_RIDE_COUNT })),
-    charges: await reader.listRows('charges', { ...query, limit: HISTORY_CHARGE_COUNT }),
-    correctionInstants: await loadCorrectionInstants(reader, vehicle.id),
-  };
+  const [rides, charges, correctionInstants] = await Promise.all([
+    reader.listRows('rides', { ...query, limit: HISTORY_RIDE_COUNT }),
+    reader.listRows('charges', { ...query, limit: HISTORY_CHARGE_COUNT }),
+    loadCorrectionInstants(reader, vehicle.id),
+  ]);
+  return { vehicle, rides: sortTimeline(rides), charges, correctionInstants };
 }

@@ -5,7 +5,6 @@ import { matchRange } from '../rows';
 
 export interface RideDay {
   localDate: LocalDate;
-  rideCount: number;
   /** Rides with no odometer. */
   unmeteredRideCount: number;
   distanceKm: number;
@@ -21,7 +20,6 @@ export function loadRideDays(reader: Reader, vehicleId: string, range: DateRange
     where: { vehicleId, localDate: matchRange(range) },
     groupBy: ['localDate'],
     measures: {
-      rideCount: ['count', 'distanceKm'],
       unmeteredRideCount: ['count', 'distanceKm', { endOdometerKm: null }],
       distanceKm: ['sum', 'distanceKm'],
       energyWh: ['sum', 'energyWh'],

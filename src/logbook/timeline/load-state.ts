@@ -25,22 +25,20 @@ async function findDecisiveDates(
   beforeDate: LocalDate | undefined,
 ): Promise<{ dates: LocalDate[]; odometerDate: LocalDate | undefined }> {
   const earlier = { ...scope, localDate: { lt: beforeDate } };
-  const odometerEvents = await listLatestTwo(reader, { ...earlier, ...HAS_ODOMETER });
-  const batteryEvents = await listLatestTwo(reader, { ...earlier, ...HAS_BATTERY });
+  const [odometerEvents, batteryEvents, usageEvents] = await Promise.all([
+    listLatestTwo(reader, { ...earlier, ...HAS_ODOMETER }),
+    listLatestTwo(reader, { ...earlier, ...HAS_BATTERY }),
+    listLatestTwo(reader, { ...earlier, kind: { in: ['ride', 'charge'] } }),
+  ]);
   const odometerDate = odometerEvents[1]?.localDate;
-  const events = [
-    ...odometerEvents,
-    ...batteryEvents,
-    ...(await listLatestTwo(reader, { ...earlier, kind: { in: ['ride', 'charge'] } })),
-    ...(await reader.listRows('timeline', {
-      where: { ...scope, kind: 'job', localDate: { gte: odometerDate, lt: beforeDate } },
-    })),
-  ];
+  const jobs = await reader.listRows('timeline', {
+    where: { ...scope, kind: 'job', localDate: { gte: odometerDate, lt: beforeDate } },
+  });
   const opening = batteryEvents.find((event) => event.kind === 'opening');
-  if (opening)
-    events.push(
-      ...(await listLatestTwo(reader, { ...scope, odometerKm: { not: null }, localDate: { lt: opening.localDate } })),
-    );
+  const beforeOpening = opening
+    ? await listLatestTwo(reader, { ...scope, odometerKm: { not: null }, localDate: { lt: opening.localDate } })
+    : [];
+  const events = [...odometerEvents, ...batteryEvents, ...usageEvents, ...jobs, ...beforeOpening];
   return { dates: events.map((event) => event.localDate), odometerDate };
 }
 
@@ -81,11 +79,13 @@ export async function loadVehicleState(
   const { dates, odometerDate } = await findDecisiveDates(reader, { vehicleId, id }, beforeDate);
   const loadedDates = new Set([...dates, ...nearbyDates]);
 
-  const events = await reader.listRows('timeline', { where: { vehicleId, id, localDate: { in: [...loadedDates] } } });
-  const summaries = await summarizeUnmeteredRides(reader, vehicleId, {
-    id,
-    localDate: { gte: odometerDate ?? dates.sort()[0], lt: beforeDate },
-  });
+  const [events, summaries] = await Promise.all([
+    reader.listRows('timeline', { where: { vehicleId, id, localDate: { in: [...loadedDates] } } }),
+    summarizeUnmeteredRides(reader, vehicleId, {
+      id,
+      localDate: { gte: odometerDate ?? dates.sort()[0], lt: beforeDate },
+    }),
+  ]);
   events.push(...summaries.filter((summary) => !loadedDates.has(summary.localDate)));
   if (!position) return deriveVehicleState(sortTimeline(events));
 

@@ -18,7 +18,6 @@ export interface Usage {
   /** Rides plus unlogged distance. */
   distanceKm: number;
   unloggedKm: number;
-  rideCount: number;
   /** Sums to `distanceKm`. Days without distance are absent, and the keys are not sorted. */
   kmByDate: Map<LocalDate, number>;
   efficiency: Efficiency | null;
@@ -66,5 +65,5 @@ export async function loadUsage(reader: Reader, vehicle: Vehicle, range: DateRan
     }));
   const legs = isRepresentative(rides, distanceKm) ? { levels: [], plug: [] } : await loadLegs(reader, vehicle, range);
   const efficiency = selectEfficiency({ rides, ...legs });
-  return { distanceKm, unloggedKm, rideCount: sumBy(rideDays, (day) => day.rideCount), kmByDate, efficiency };
+  return { distanceKm, unloggedKm, kmByDate, efficiency };
 }

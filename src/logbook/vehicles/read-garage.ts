@@ -26,8 +26,8 @@ export interface Garage {
 }
 
 export async function loadVehicleSummary(reader: Reader, vehicle: Vehicle, today: LocalDate): Promise<VehicleSummary> {
-  const state = await loadVehicleState(reader, vehicle.id);
-  const model = buildRangeModel(await loadRangeHistory(reader, vehicle), today);
+  const [state, history] = await Promise.all([loadVehicleState(reader, vehicle.id), loadRangeHistory(reader, vehicle)]);
+  const model = buildRangeModel(history, today);
   const { headline } = estimateRange(model, model.usualConditions);
   const rangeKm = headline === null || state.batteryPct === null ? null : getRangeKm(headline, state.batteryPct);
   const dueTasks = await loadDueTasks(reader, vehicle, { localDate: today, odometerKm: state.odometerKm });

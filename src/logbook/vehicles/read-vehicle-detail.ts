@@ -16,14 +16,14 @@ export interface VehicleDetail extends VehicleSummary {
 
 export function readVehicleDetail(logbook: Logbook, vehicleId: string): Promise<VehicleDetail> {
   return logbook.runRead(async (reader) => {
+    const today = getToday(logbook);
     const vehicle = await getRow(reader, 'vehicles', vehicleId);
-    const [ride] = await reader.listRows('rides', { where: { vehicleId }, limit: 1 });
-    const [charge] = await reader.listRows('charges', { where: { vehicleId }, limit: 1 });
-    const usage = await loadUsage(reader, vehicle, getTrailingRange(getToday(logbook), RECENT_DAY_COUNT));
-    return {
-      ...(await loadVehicleSummary(reader, vehicle, getToday(logbook))),
-      recentEfficiency: usage.efficiency,
-      isChargeOnly: ride === undefined && charge !== undefined,
-    };
+    const [summary, usage, rides, charges] = await Promise.all([
+      loadVehicleSummary(reader, vehicle, today),
+      loadUsage(reader, vehicle, getTrailingRange(today, RECENT_DAY_COUNT)),
+      reader.listRows('rides', { where: { vehicleId }, limit: 1 }),
+      reader.listRows('charges', { where: { vehicleId }, limit: 1 }),
+    ]);
+    return { ...summary, recentEfficiency: usage.efficiency, isChargeOnly: rides.length === 0 && charges.length > 0 };
   });
 }

@@ -1,48 +1,46 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMonthKey } from '@/domain/calendar';
+import { getMonthKey, type DateRange } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
+import type { Entry } from '@/domain/entry';
 import type { EntryTableName } from '@/domain/tables';
 import { sortTimeline } from '@/domain/timeline/order';
 import type { Vehicle } from '@/domain/vehicle';
 import type { Formatter } from '@/i18n/formatter';
-import { readHistoryPage, type HistoryPage } from '@/logbook/read-history';
+import { readHistoryPage, readOutlierIds, type HistoryPage } from '@/logbook/read-history';
 import type { Sources } from '@/logbook/repository';
 import { useFormatter } from '@/state/settings';
-import { usePagedRead } from '@/state/use-read';
+import { usePagedRead, useRead } from '@/state/use-read';
 import { AsyncStatus } from '@/ui/async-content';
-import { Badge } from '@/ui/badge';
 import { CardList, type ListSection } from '@/ui/card-list';
 import { EmptyState } from '@/ui/empty-state';
-import { ListRow } from '@/ui/list-row';
 
 import { HISTORY_KINDS } from './history-kinds';
-
-interface HistoryItem<Name extends EntryTableName> {
-  id: string;
-  entry: Sources[Name];
-  isOutlier: boolean;
-}
+import { HistoryRow } from './history-row';
 
 function groupByMonth<Name extends EntryTableName>(
   table: Name,
   pages: readonly HistoryPage<Sources[Name]>[],
   formatter: Formatter,
-): ListSection<HistoryItem<Name>>[] {
+): ListSection<Sources[Name]>[] {
   const monthTotals = new Map(pages.flatMap((page) => [...page.monthTotals]));
-  const outlierIds = new Set(pages.flatMap((page) => [...page.outlierIds]));
   const entries = sortTimeline(pages.flatMap((page) => page.entries)).reverse();
   return [...groupBy(entries, (entry) => getMonthKey(entry.localDate))].map(([monthKey, monthEntries]) => {
     const total = monthTotals.get(monthKey);
     return {
       title: formatter.formatMonth(monthKey),
       detail: total === undefined ? undefined : HISTORY_KINDS[table].formatTotal?.(total, formatter),
-      items: monthEntries.map((entry) => ({ id: entry.id, entry, isOutlier: outlierIds.has(entry.id) })),
+      items: monthEntries,
     };
   });
+}
+
+function getDateSpan(sections: readonly ListSection<Entry>[]): DateRange | null {
+  const from = sections.at(-1)?.items.at(-1)?.localDate;
+  const to = sections[0]?.items[0]?.localDate;
+  return from && to ? { from, to } : null;
 }
 
 interface HistoryListProps<Name extends EntryTableName> {
@@ -72,19 +70,17 @@ function EmptyHistory({ table, searchText, emptyAction }: HistoryListProps<Entry
 /** A vehicle's entries of one kind: paged, and grouped by month with totals. */
 export function HistoryList<Name extends EntryTableName>(props: HistoryListProps<Name>): ReactNode {
   const { table, vehicle, searchText = '', header } = props;
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const history = usePagedRead(readHistoryPage<Name>, { table, vehicleId: vehicle.id, searchText });
   const pages = history.data?.pages;
   const sections = useMemo(() => groupByMonth(table, pages ?? [], formatter), [table, pages, formatter]);
+  const outlierIds = useRead(readOutlierIds, vehicle.id, table === 'expenses' ? null : getDateSpan(sections)).data;
 
   const renderRow = useCallback(
-    ({ entry, isOutlier }: HistoryItem<Name>) => (
-      <ListRow {...HISTORY_KINDS[table].describeEntry(entry, { vehicle, formatter, t })}>
-        {isOutlier && <Badge label={t('history.oddOdometer')} icon={TriangleAlert} tone="warning" />}
-      </ListRow>
+    (entry: Sources[Name]) => (
+      <HistoryRow table={table} vehicle={vehicle} entry={entry} isOutlier={outlierIds?.includes(entry.id) ?? false} />
     ),
-    [table, vehicle, formatter, t],
+    [table, vehicle, outlierIds],
   );
 
   return (
