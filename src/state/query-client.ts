@@ -1,8 +1,10 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 const LIVE_READS = { queryKey: ['live'] };
 
 export function createQueryClient(): QueryClient {
+  // The default is a timer, which delays each result by up to a frame.
+  notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
   return new QueryClient({
     defaultOptions: {
       // The defaults suit a server: they pause while offline, retry, and show a stale value on remount.

@@ -82,6 +82,7 @@ export function CardList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
+      drawDistance={250}
       onEndReachedThreshold={1}
       onEndReached={onEndReached}
       ListHeaderComponent={<Column style={styles.column}>{header}</Column>}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, useColors, type ColorName } from './theme';
@@ -11,14 +11,14 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 export function IconTile({ icon }: { icon: LucideIcon }): ReactNode {
   const styles = useStyles();

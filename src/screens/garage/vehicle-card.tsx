@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import { LogButtons } from '../shared/log-buttons';
 import { openScreen } from '../shared/routes';
 import { VEHICLE_ICONS } from '../shared/vehicle-icons';
 
-export function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode {
+export const VehicleCard = memo(function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { vehicle, state, dueTasks } = summary;
@@ -51,7 +51,7 @@ export function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode
       </Row>
     </Card>
   );
-}
+});
 
 // The badge moves to its own line when it would leave the name less than flexBasis.
 const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

@@ -49,7 +49,8 @@ export function useSaveRide(context: RideContext): (output: RideOutput) => Promi
 
   return async (output) => {
     const input = { ...output, id, vehicleId: vehicle.id };
-    if (!(await confirmOdometer({ ...input, odometerKm: input.endOdometerKm }, stored?.startOdometerKm))) return false;
+    const initialStartKm = stored ? stored.startOdometerKm : context.priorState.odometerKm;
+    if (!(await confirmOdometer({ ...input, odometerKm: input.endOdometerKm }, initialStartKm))) return false;
     if (!(await confirmConsumption(output))) return false;
     const saved = await runWrite(saveRide, input);
     if (!saved) return false;

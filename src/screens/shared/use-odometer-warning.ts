@@ -11,17 +11,17 @@ import { getEntryHref } from './routes';
 
 /**
  * Warns when the odometer of `draft` is below the one before it, and resolves to true when saving may go on.
- * An edit that keeps its date and its `storedKm` is not queried again.
+ * A draft whose date is untouched and whose odometer is still `initialKm` is not checked.
  */
-export function useOdometerWarning(): (draft: EntryDraft, storedKm?: number | null) => Promise<boolean> {
+export function useOdometerWarning(): (draft: EntryDraft, initialKm?: number | null) => Promise<boolean> {
   const { t } = useTranslation();
   const logbook = useLogbook();
   const formatter = useFormatter();
   const showDialog = useDialog();
 
-  return async (draft, storedKm) => {
+  return async (draft, initialKm) => {
     const odometerKm = draft.startOdometerKm ?? draft.odometerKm ?? null;
-    if (odometerKm === null || (odometerKm === storedKm && draft.moment === null)) return true;
+    if (odometerKm === null || (odometerKm === initialKm && draft.moment === null)) return true;
     const higherEvent = findHigherEvent(await readPriorState(logbook, draft), odometerKm);
     if (!higherEvent) return true;
 

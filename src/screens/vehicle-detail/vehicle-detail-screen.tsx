@@ -3,7 +3,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,8 @@ import { VehicleOverview } from './vehicle-overview';
 
 const TABS = ['rides', 'charges', 'jobs', 'expenses'] as const;
 
-function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode {
+// Memoized, because the screen renders again whenever a form covers or uncovers it.
+const VehicleDetailContent = memo(function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode {
   const { t } = useTranslation();
   const { vehicle } = detail;
   const [tab, setTab] = useState<(typeof TABS)[number]>(detail.isChargeOnly ? 'charges' : 'rides');
@@ -100,7 +101,7 @@ function VehicleDetailContent({ detail }: { detail: VehicleDetail }): ReactNode 
       />
     </Screen>
   );
-}
+});
 
 export function VehicleDetailScreen(): ReactNode {
   const { t } = useTranslation();
