@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Button, type ButtonVariant } from './button';
 import { Column } from './layout';
-import { Sheet } from './sheet';
+import { Sheet, waitForSheetTransition } from './sheet';
 import { Text } from './text';
 import { useRequiredContext } from './use-required-context';
 
@@ -60,8 +60,9 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const showDialog = useCallback(<Value,>(options: DialogOptions<Value>): Promise<Value | null> => {
     Keyboard.dismiss();
     return new Promise((resolve) => {
-      function closeDialog(value: Value | null): void {
+      async function closeDialog(value: Value | null): Promise<void> {
         setDialog(null);
+        await waitForSheetTransition();
         resolve(value);
       }
       setDialog(<Dialog {...options} onClose={closeDialog} />);

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from './layout';
 import { Caption, Text } from './text';
+
+const MIN_LABEL_WIDTH = 112;
 
 interface FigureProps {
   label: string;
@@ -25,8 +27,10 @@ export function HeroFigure({ value, unit }: { value: string; unit: string }): Re
 export function Stat({ label, value, children }: FigureProps & { children?: ReactNode }): ReactNode {
   return (
     <View role="group" aria-label={label} style={styles.stat}>
-      <Text variant="heading">{value}</Text>
-      <Caption>{label}</Caption>
+      <View accessible>
+        <Text variant="heading">{value}</Text>
+        <Caption>{label}</Caption>
+      </View>
       {children}
     </View>
   );
@@ -40,16 +44,31 @@ export function StatRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** One line of a calculation or a breakdown. */
+/** One line of a calculation or a breakdown. A `value` that does not fit beside `label` moves below it. */
 export function FigureRow({ label, value }: FigureProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row role="group" aria-label={label} justify="space-between" align="baseline">
-      <Text color="muted">{label}</Text>
-      <Text variant="strong" align="right" style={styles.value}>
+    <Row
+      accessible
+      role="group"
+      aria-label={label}
+      accessibilityValue={{ text: value }}
+      align="flex-start"
+      wraps
+      style={styles.row}
+    >
+      <Text color="muted" style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+        {label}
+      </Text>
+      <Text variant="strong" align="right">
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1 }, value: { flexShrink: 0, maxWidth: '60%' } });
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, flexShrink: 1 },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1 },
+});

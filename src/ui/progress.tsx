@@ -4,13 +4,10 @@ import { View } from 'react-native';
 
 import { Button } from './button';
 import { Meter } from './meter';
-import { Sheet } from './sheet';
+import { Sheet, waitForSheetTransition } from './sheet';
 import { Caption } from './text';
 import { createTimeSlicer } from './time-slicer';
 import { useRequiredContext } from './use-required-context';
-
-/** iOS dismisses a share sheet together with the modal that it was presented over, so the modal must be gone first. */
-const CLOSE_DELAY_MS = 50;
 
 /** Shows a progress sheet while `operation` runs. Resolves to null when the owner cancels, and passes on any error. */
 type RunWithProgress = <Result>(
@@ -51,10 +48,6 @@ function ProgressSheet({ title, fraction, onCancel }: ProgressSheetProps): React
   );
 }
 
-function waitForTimeout(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
-
 export function ProgressProvider({ children }: { children: ReactNode }): ReactNode {
   const [sheet, setSheet] = useState<ProgressSheetProps | null>(null);
 
@@ -72,6 +65,7 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactNo
       if (isCancelled) throw cancellation;
     }
 
+    const presentation = waitForSheetTransition();
     try {
       await reportProgress(0);
       return await operation(reportProgress);
@@ -79,8 +73,9 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactNo
       if (error === cancellation) return null;
       throw error;
     } finally {
+      await presentation;
       setSheet(null);
-      await waitForTimeout(CLOSE_DELAY_MS);
+      await waitForSheetTransition();
     }
   }, []);
 

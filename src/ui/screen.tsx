@@ -3,12 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View, type ViewStyle } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
 import { Text } from './text';
 import { CONTENT_COLUMN, createStylesHook, SPACE } from './theme';
+
+// Both grow with the font scale, so that large text moves the actions to a second line.
+const MIN_TITLE_WIDTH = 80;
+const MAX_ACTIONS_WIDTH_PCT = 55;
 
 interface ScreenProps {
   title: string;
@@ -29,6 +33,8 @@ export function Screen({ title, kind, actions, children }: ScreenProps): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const actionsWidthPct = Math.min(MAX_ACTIONS_WIDTH_PCT * fontScale, 100);
   return (
     <View
       role="main"
@@ -37,10 +43,15 @@ export function Screen({ title, kind, actions, children }: ScreenProps): ReactNo
       <View style={[styles.header, kind === 'tab' && styles.tabHeader]}>
         {kind === 'detail' && <IconButton label={t('common.back')} icon={ChevronLeft} onPress={closeScreen} />}
         {kind === 'modal' && <IconButton label={t('common.close')} icon={X} onPress={closeScreen} />}
-        <Text variant={kind === 'tab' ? 'title' : 'subheading'} role="heading" numberOfLines={2} style={styles.title}>
+        <Text
+          variant={kind === 'tab' ? 'title' : 'subheading'}
+          role="heading"
+          numberOfLines={2}
+          style={[styles.title, kind !== 'tab' && { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           {title}
         </Text>
-        <View style={[styles.actions, kind !== 'tab' && styles.narrowActions]}>{actions}</View>
+        <View style={[styles.actions, { maxWidth: `${actionsWidthPct}%` }]}>{actions}</View>
       </View>
       {children}
     </View>
@@ -82,14 +93,16 @@ const useStyles = createStylesHook((colors) => ({
     ...CONTENT_COLUMN,
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACE.xs,
     paddingLeft: SPACE.xs,
     paddingRight: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  tabHeader: { minHeight: 68, flexWrap: 'wrap', paddingLeft: SPACE.lg, paddingTop: SPACE.lg },
+  tabHeader: { minHeight: 68, paddingLeft: SPACE.lg, paddingTop: SPACE.lg },
   title: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
-  narrowActions: { maxWidth: '50%' },
 }));

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { ChoiceProps } from './choice';
 import type { FieldProps } from './field';
@@ -62,10 +62,16 @@ export function Select<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selected = choice.options.find((option) => option.value === choice.value);
   const valueLabel = selected?.label ?? t('common.choose');
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       {isCompact ? (
-        <Touchable aria-label={`${choice.label}: ${valueLabel}`} onPress={() => setIsOpen(true)} style={styles.pill}>
+        <Touchable aria-label={`${choice.label}: ${valueLabel}`} onPress={openSheet} style={styles.pill}>
           <Text variant="control" numberOfLines={1}>
             {valueLabel}
           </Text>
@@ -79,7 +85,7 @@ export function Select<Value>({
           valueLabel={valueLabel}
           isEmpty={!selected}
           icon={ChevronDown}
-          onPress={() => setIsOpen(true)}
+          onPress={openSheet}
         />
       )}
       {isOpen && <OptionSheet {...choice} onClose={() => setIsOpen(false)} />}

@@ -6,6 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { CONTENT_COLUMN, createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACE } from './theme';
 
+const TRANSITION_MS = 50;
+
+/**
+ * iOS presents and dismisses a modal asynchronously, even with no animation. Until it has finished, it refuses
+ * another modal, and closes a share sheet together with the modal under it.
+ */
+export function waitForSheetTransition(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, TRANSITION_MS));
+}
+
 interface SheetProps {
   title: string;
   onClose(): void;
@@ -22,7 +32,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <View style={styles.scrim}>
+      <View style={styles.scrim} onAccessibilityEscape={onClose}>
         <Pressable
           role="button"
           aria-label={t('common.dismiss')}

@@ -16,11 +16,16 @@ const variants = StyleSheet.create({
   caption: { fontFamily: FONT.regular, fontSize: FONT_SIZE.caption, letterSpacing: 0 },
 });
 
+type Variant = keyof typeof variants;
+
+// As in the platforms' own type scales, the largest styles grow less than body text.
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { hero: 1.3, title: 1.5 };
+
 // Text in a row wraps instead of pushing its neighbours off the screen.
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variants;
+  variant?: Variant;
   color?: ColorName;
   align?: 'center' | 'right';
 }
@@ -29,6 +34,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[styles.shrinkable, variants[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { CONTROL_HEIGHT, RADIUS, SPACE, useColors } from './theme';
+import { CONTENT_COLUMN, CONTROL_HEIGHT, RADIUS, SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 
@@ -18,7 +18,8 @@ interface ToastAction {
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 76;
+/** Clears the tab bar with the floating button above it, and a form's footer. */
+const BOTTOM_CLEARANCE = 144;
 
 export function showToast(message: string, action?: ToastAction): void {
   Toast.show({
@@ -87,20 +88,21 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} bottomOffset={insets.bottom + TAB_BAR_CLEARANCE} />
+    <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} bottomOffset={insets.bottom + BOTTOM_CLEARANCE} />
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '92%',
+    width: '92%',
+    maxWidth: CONTENT_COLUMN.maxWidth - 2 * SPACE.lg,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     borderRadius: RADIUS.control,
     pointerEvents: 'box-none',
   },
   message: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
