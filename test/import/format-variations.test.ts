@@ -129,6 +129,23 @@ describe('Drivvo', () => {
     expect(listReasons(await dryRun(text.replace('Electric', 'Gasoline')))).toEqual(['notElectric']);
   });
 
+  test('does not take a missing cost from the columns of the second fuel', async () => {
+    const record = await readFirstRecord([
+      'Odometer (km),Date,Fuel,Price / L,Volume,Second fuel,Price / L,Total cost,Volume',
+      '1000,2026-03-01,Electric,0.3,20,,0,0,0',
+    ]);
+    expect(record).toMatchObject({ energyKwh: 20, cost: 6 });
+  });
+
+  test('reads the second fuel of a plug-in hybrid', async () => {
+    const result = await dryRun([
+      'Odometer (km),Date,Fuel,Total cost,Volume,Second fuel,Total cost,Volume',
+      '1000,2026-03-01,Gasoline,45,30,Electric,3,10',
+      '1500,2026-03-09,Gasoline,60,40,,0,0',
+    ]);
+    expect(result).toMatchObject({ charges: { rows: 1, kwh: 10, cost: 3 }, skipped: [{ reason: 'notElectric' }] });
+  });
+
   test('reads translated sections, headers and fuels', async () => {
     const translations = {
       '##Refuelling': '#Reabastecimiento',

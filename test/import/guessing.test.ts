@@ -39,6 +39,18 @@ test.each([
     { kind: 'expense', category: 'insurance', note: 'Annual' },
   ],
   ['Date,Type,Amount\n2026-03-01,Parking,3', { kind: 'expense', category: 'other', note: 'Parking' }],
+  ['Date,km\n2026-01-01,1900\n2026-02-01,2400\n2026-03-01,3100', { kind: 'reading', odometerKm: 1900 }],
+  ['Date,Miles,kWh\n2026-03-01,"10,000",30.5\n2026-03-02,"10,250",30', { kind: 'charge', odometerKm: 16093.44 }],
+  [
+    'Datum;km;Arbeit;Netto;Brutto\n1.3.2025;15.000;Inspektion;100,00;119,00\n1.3.2026;22.000;Reifen;200,00;238,00',
+    { kind: 'job', odometerKm: 15000, cost: 119 },
+  ],
+  ['Datum;Abfahrt;km Beginn;km Ende\n1.3.2026;8.15;1.000;1.025\n2.3.2026;8:20;1.025;1.030', { distanceKm: 25 }],
+  ['Dato;kWh;Pris;Sum\n1.3.2026;10;1,50;15', { pricePerKwh: 1.5, cost: 15 }],
+  ['Date,From,To,kWh\n2026-03-01,0.2,1,40', { kind: 'charge', startPct: 20, endPct: 100 }],
+  ['Date,Trip miles,mi/kWh\n2026-03-01,40,4', { kind: 'ride', energyKwh: 10 }],
+  ['Date;Distance (km);Conso (kWh/100km)\n2026-03-01;200;15,5', { kind: 'ride', energyKwh: 31 }],
+  ['Date,kWh,Cost\n2026-03-01,10,Free', { cost: 0, ignoredFields: [] }],
 ])('guesses %j', async (text, expected) => {
   expect(await readFirstRecord(text)).toMatchObject(expected);
 });
@@ -52,6 +64,41 @@ test('a table that names the kind of each row gives several kinds', async () => 
     '2026-03-04,Toll,,,2',
   ]);
   expect(records.map((record) => record.kind)).toEqual(['ride', 'charge', 'job', 'expense']);
+});
+
+test.each([
+  ['km', 'reading'],
+  ['Trip (km)', 'ride'],
+])('five rising values under %s are each a %s', async (header, kind) => {
+  const lines = [40, 120, 300, 450, 800].map((value, index) => `2026-03-0${index + 1},${value}`);
+  expect(await readFirstRecord([`Date,${header}`, ...lines])).toMatchObject({ kind });
+});
+
+test('spending that is written as negative amounts is a cost, and its positive amount a refund', async () => {
+  const lines = ['Date,Item,Amount', '2026-03-01,Insurance,-400', '2026-03-02,Parking,-4', '2026-03-03,Insurance,30'];
+  expect((await dryRun(lines)).records.map((record) => record.cost)).toEqual([400, 4, -30]);
+});
+
+test('the costs of a negative tariff stay negative', async () => {
+  const { charges } = await dryRun(['Date,kWh,Rate,Cost', '2026-03-01,10,-0.05,-0.5', '2026-03-02,20,-0.05,-1']);
+  expect(charges.cost).toBe(-1.5);
+});
+
+test.each([
+  ['GBP', 2.25],
+  ['EUR', 0],
+])('pence are sterling in a logbook in %s', async (currency, expected) => {
+  const { charges } = await dryRun(['Date,kWh,Cost', '2026-03-01,10,75p', '2026-03-02,20,£1.50'], { currency });
+  expect(charges.cost).toBe(expected);
+});
+
+test.each([
+  ['January total', ['total']],
+  ['Summe März 2026', ['total']],
+  ['Total', []],
+  ['Total Marseille', []],
+])('a dated row at the location %s is skipped as %j', async (location, expected) => {
+  expect(listReasons(await dryRun(['Date,Location,kWh', `2026-03-31,${location},60`]))).toEqual(expected);
 });
 
 test('a quantity is energy only in the rows whose unit is kWh', async () => {

@@ -51,13 +51,25 @@ export const NON_EXPENSE_KEYWORDS: Keywords<'purchasePrice' | 'income' | 'remind
 
 const ELECTRICITY = /ele[ck]?t+r|strom|stroom|kwh|\b(?:ac|dc|ev|el|prad)\b|sahko|электр/;
 const TOTAL = /\b(?:(?:sub)?tota+l[se]?|sum|summa|(?:zwischen|gesamt)?summe|(?:ins)?gesamt|average|durchschnitt)\b/;
+const PERIOD =
+  'grand|month(?:ly)?|year(?:ly)?|\\d{4}|jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|märz|apr(?:il)?|ma[iy]|' +
+  'jun[ei]?|jul[iy]?|aug(?:ust)?|sep(?:tember)?|o[ck]t(?:ober)?|nov(?:ember)?|de[cz](?:ember)?';
+const TOTAL_LABEL = new RegExp(
+  `^(?:(?:${PERIOD}) )*(?:(?:sub)?totals?|(?:zwischen|gesamt)?summe|gesamt)(?: (?:${PERIOD}))*:?$`,
+  'i',
+);
 
 export function isElectricity(fuelName: string): boolean {
   return ELECTRICITY.test(foldText(fuelName));
 }
 
+export function isFreeLabel(text: string): boolean {
+  return /^(?:free|gratis|gratuit|kostenlos|umsonst)$/i.test(text);
+}
+
+/** True for `Subtotal` or `January total`, but not for text that merely contains such a word. */
 export function isTotalLabel(text: string): boolean {
-  return /^(?:(?:sub|grand |monthly )?totals?|summe|gesamt):?$/i.test(text);
+  return TOTAL_LABEL.test(text);
 }
 
 export function mentionsTotal(text: string): boolean {

@@ -32,6 +32,15 @@ function findDecimalMark(digits: string): DecimalMark | null {
   return isGroupSeparator ? getOtherMark(lastMark) : lastMark;
 }
 
+/** The decimal mark that most of `cells` prove, or null for a tie. */
+export function findMajorityMark(cells: readonly Cell[]): DecimalMark | null {
+  const marks = cells.map((cell) => parseNumberCell(cell)?.decimalMark);
+  const countMarks = (mark: DecimalMark): number => marks.filter((other) => other === mark).length;
+  const dotLead = countMarks('.') - countMarks(',');
+  if (dotLead === 0) return null;
+  return dotLead > 0 ? '.' : ',';
+}
+
 function parseNumberWithUnit(text: string): NumberCell | null {
   const [, prefix = '', digits, exponent = '0', suffix = ''] = NUMBER_WITH_UNIT.exec(normalizeWidth(text)) ?? [];
   if (digits === undefined) return null;

@@ -1,6 +1,7 @@
 import { DISTANCE_UNITS, KM_PER_UNIT, type DistanceUnit } from '@/domain/units';
 
 import { findCurrency, MINOR_UNIT } from '../cells/currency';
+import { isFreeLabel } from '../cells/keywords';
 import { parseNumberCell } from '../cells/number';
 import { extractWords, type Cell } from '../cells/text';
 import { convertToCelsius, convertToWhPerKm, findHeaderFactor, findUnitFactor, type Dimension } from '../cells/units';
@@ -23,6 +24,8 @@ const FIELD_DIMENSIONS = {
   consumption: 'consumption',
   temperature: 'temperature',
 } as const;
+
+const PENCE = /^p(?:ence)?$/i;
 
 export type NumberField = keyof typeof FIELD_DIMENSIONS;
 
@@ -53,17 +56,26 @@ function hasFractionalLevels({ rows, mapping: { columns } }: Table): boolean {
   return levels.every((level) => level <= 1) && !levels.every(Number.isInteger);
 }
 
+/** True for a guessed table that writes spending as negative amounts, as a bank statement does. */
+function hasNegatedCosts({ rows, source, mapping }: Table, index: number): boolean {
+  // Beside a price, a negative cost comes from a negative tariff.
+  if (source || mapping.columns.price) return false;
+  const amounts = sampleColumn(rows, index).flatMap((cell) => parseNumberCell(cell)?.values['.'] || []);
+  return amounts.filter((amount) => amount < 0).length > Math.max(1, amounts.length / 2);
+}
+
 /** The currency that the `unit` of an amount names: a known sign, or any ISO-like code or currency symbol. */
 export function findUnitCurrency(unit: string, logbookCurrency: string): string | undefined {
   const sign = unit.replace(/\/ ?kwh$/i, '').trim();
+  if (PENCE.test(sign)) return 'GBP';
   return findCurrency(sign, logbookCurrency) ?? (/^(?:[A-Z]{3}|[A-Z]{0,2}\p{Sc})$/u.test(sign) ? sign : undefined);
 }
 
 function getMoneyFactor(unit: string, headerWords: string, logbookCurrency: string): number {
   const words = extractWords(unit);
   if (words === '' || words === 'per kwh') return MINOR_UNIT.test(headerWords) ? 0.01 : 1;
-  if (findUnitCurrency(unit, logbookCurrency)) return 1;
-  return MINOR_UNIT.test(words) ? 0.01 : NaN;
+  if (MINOR_UNIT.test(words)) return 0.01;
+  return findUnitCurrency(unit, logbookCurrency) ? 1 : NaN;
 }
 
 /** A unit in the cell wins over the format's, then the header's, then that of the sheet's other columns. */
@@ -72,6 +84,7 @@ export function createMeasureReader(context: TableContext, field: NumberField, i
   const dimension = FIELD_DIMENSIONS[field];
   const headerWords = table.headers[index]?.words ?? '';
   const resolveNumber = createNumberResolver(table, field, index, context);
+  const sign = field === 'cost' && hasNegatedCosts(table, index) ? -1 : 1;
 
   /** Undefined when the distance unit has to be asked for. */
   function getColumnFactor(linearDimension: Dimension): number | undefined {
@@ -85,14 +98,14 @@ export function createMeasureReader(context: TableContext, field: NumberField, i
 
   const getFactor = memoize((unit: string): number | undefined => {
     if (dimension === 'consumption' || dimension === 'temperature') return 1;
-    if (dimension === 'money') return getMoneyFactor(unit, headerWords, context.currency);
+    if (dimension === 'money') return sign * getMoneyFactor(unit, headerWords, context.currency);
     return unit === '' ? getColumnFactor(dimension) : (findUnitFactor(dimension, unit) ?? NaN);
   });
   const getUnitWords = memoize((unit: string) => extractWords(unit) || headerWords);
 
   return (cell) => {
     const number = parseNumberCell(cell);
-    if (!number) return NaN;
+    if (!number) return dimension === 'money' && isFreeLabel(String(cell)) ? 0 : NaN;
     // Zero is zero in any unit of distance, and raises no question.
     if (number.values['.'] === 0 && dimension !== 'temperature') return 0;
     const factor = getFactor(number.unit) ?? KM_PER_UNIT[askQuestion(context, 'distanceUnit', cell)];

@@ -1,7 +1,7 @@
 import { getCurrencyDigits } from '@/domain/money';
 import { MAX_RIDE_KM } from '@/domain/ride';
 
-import { parseNumberCell, type DecimalMark, type NumberCell } from '../cells/number';
+import { findMajorityMark, type DecimalMark, type NumberCell } from '../cells/number';
 import type { Cell } from '../cells/text';
 import type { Field } from '../fields';
 import { askQuestion, type ReadContext } from '../questions';
@@ -21,11 +21,15 @@ const MAX_PLAUSIBLE_VALUES: Partial<Record<Field, number>> = {
   temperature: 100,
 };
 
-function findMajorityMark(numbers: (NumberCell | null)[]): DecimalMark | null {
-  const countMarks = (mark: DecimalMark): number => numbers.filter((number) => number?.decimalMark === mark).length;
-  const dotLead = countMarks('.') - countMarks(',');
-  if (dotLead === 0) return null;
-  return dotLead > 0 ? '.' : ',';
+/** A time such as `8.15`, or a name such as `Model 3.0`, says nothing about the decimal mark. */
+const NON_NUMERIC_FIELDS: Field[] = ['time', 'end', 'vehicle', 'location', 'title', 'note'];
+
+function findTableMark({ rows, mapping }: Table): DecimalMark | null {
+  const excludedIndexes = NON_NUMERIC_FIELDS.flatMap((field) => mapping.columns[field] ?? []);
+  const firstRows = rows.slice(0, TABLE_SAMPLE_ROW_COUNT);
+  return findMajorityMark(
+    firstRows.flatMap(({ cells }) => cells.filter((_, index) => !excludedIndexes.includes(index))),
+  );
 }
 
 /** Gives the value of `number`, which was parsed from `cell`, times the `factor` of its unit. */
@@ -36,12 +40,8 @@ type NumberResolver = (number: NumberCell, cell: Cell, factor: number) => number
  * A question is raised when those disagree, or when an amount of money is still in doubt.
  */
 export function createNumberResolver(table: Table, field: Field, index: number, context: ReadContext): NumberResolver {
-  const getColumnMark = memoize(() =>
-    findMajorityMark(sampleColumn(table.rows, index, COLUMN_SAMPLE_SIZE).map(parseNumberCell)),
-  );
-  const getTableMark = memoize(() =>
-    findMajorityMark(table.rows.slice(0, TABLE_SAMPLE_ROW_COUNT).flatMap((row) => row.cells.map(parseNumberCell))),
-  );
+  const getColumnMark = memoize(() => findMajorityMark(sampleColumn(table.rows, index, COLUMN_SAMPLE_SIZE)));
+  const getTableMark = memoize(() => findTableMark(table));
 
   function resolveAmbiguous({ values }: NumberCell, cell: Cell, factor: number): number {
     const [fractional, grouped] = String(cell).includes(',') ? [values[','], values['.']] : [values['.'], values[',']];

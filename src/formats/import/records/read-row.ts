@@ -42,11 +42,11 @@ function readContent(kind: TableKind, values: RowValues, moment: Moment): Record
   }
 }
 
-// The location is not checked, because Total is also a brand of charging station.
 function isDatedTotal(values: RowValues): boolean {
-  return (
-    !values.isLiteral && (['category', 'title', 'note'] as const).some((field) => isTotalLabel(values.getText(field)))
-  );
+  const labels = (['category', 'title', 'note'] as const).map(values.getText);
+  // Total alone is also a brand of charging station.
+  const location = values.getText('location').replace(/^total$/i, '');
+  return !values.isLiteral && [...labels, location].some(isTotalLabel);
 }
 
 function explainMissingDate(row: Row, values: RowValues): SkipReason {

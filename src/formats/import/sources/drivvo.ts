@@ -1,5 +1,6 @@
-import type { Format, Layout } from '../format';
-import type { Header } from '../tables/header';
+import { isElectricity } from '../cells/keywords';
+import type { ColumnSelector, Format, Layout } from '../format';
+import { findColumns, type Header } from '../tables/header';
 
 const TEXT_AFTER_QUOTE = /" (\d)(?=,")/g;
 /** A cell ends at a quote that only unquoted cells separate from the next quoted cell, or from the end of the line. */
@@ -13,6 +14,20 @@ function repairText(text: string): string {
   });
 }
 
+const FUEL_NAMES = 'Fuel|Second fuel|Third fuel';
+
+/** Each of the three fuels repeats the same headers. Selects `names` among the columns of the electric one. */
+function selectFuelColumn(names: string): ColumnSelector {
+  return (headers, rows) => {
+    const fuelIndexes = findColumns(headers, FUEL_NAMES);
+    const isElectric = (index: number): boolean => rows.some(({ cells }) => isElectricity(String(cells[index])));
+    const startIndex = fuelIndexes.find(isElectric) ?? fuelIndexes[0] ?? 0;
+    const endIndex = fuelIndexes.find((index) => index > startIndex);
+    const [offset] = findColumns(headers.slice(startIndex, endIndex), names);
+    return offset === undefined ? -1 : startIndex + offset;
+  };
+}
+
 const COMMON_COLUMNS = { odometer: 'Odometer', date: 'Date', cost: 'Total cost', note: 'Notes' };
 
 const ENGLISH_LAYOUTS: Layout[] = [
@@ -21,12 +36,14 @@ const ENGLISH_LAYOUTS: Layout[] = [
     signature: ['Odometer', 'Fuel', 'Total cost', 'Volume'],
     columns: {
       ...COMMON_COLUMNS,
-      fuel: 'Fuel',
-      price: 'Price / kWh|Price / L|Price / gal',
-      energy: 'Volume',
+      fuel: selectFuelColumn(FUEL_NAMES),
+      price: selectFuelColumn('Price / kWh|Price / L|Price / gal'),
+      cost: selectFuelColumn('Total cost'),
+      energy: selectFuelColumn('Volume'),
       location: 'Gas station',
     },
-    getRowTraits: (getCell) => (getCell('Fuel') === '' ? { skipReason: 'notElectric' } : {}),
+    getRowTraits: (getCell) =>
+      FUEL_NAMES.split('|').map(getCell).some(isElectricity) ? {} : { skipReason: 'notElectric' },
   },
   {
     kind: 'expenses',

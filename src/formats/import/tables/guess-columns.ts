@@ -1,5 +1,6 @@
 import { findHeaderCurrency } from '../cells/currency';
 import { isSpelledDate, parseDateCell } from '../cells/date';
+import { isFreeLabel } from '../cells/keywords';
 import { parseNumberCell } from '../cells/number';
 import { extractWords, foldText, type Cell } from '../cells/text';
 import { parseDurationMinutes, parseTime } from '../cells/time';
@@ -23,6 +24,7 @@ function getValueType(cell: Cell): ValueType {
   const text = String(cell);
   if (isSpelledDate(cell)) return 'date';
   if (/:|[ap]m$/i.test(text) && parseTime(text)) return 'time';
+  if (isFreeLabel(text)) return 'number';
   if (parseNumberCell(cell) && !NAME_WITH_NUMBER.test(text)) return parseDateCell(cell) ? 'serial' : 'number';
   return /^\d/.test(text) && parseDurationMinutes(cell) !== null ? 'duration' : 'text';
 }

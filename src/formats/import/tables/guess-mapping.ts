@@ -2,20 +2,32 @@ import { getMedian } from '@/domain/collections';
 import { MAX_RIDE_KM } from '@/domain/ride';
 
 import { KIND_KEYWORDS, matchKeyword } from '../cells/keywords';
-import { parseNumberCell } from '../cells/number';
+import { findMajorityMark, parseNumberCell } from '../cells/number';
 import { extractWords } from '../cells/text';
 import type { ColumnIndexes, Field, Mapping, TableKind } from '../fields';
 import { guessColumns } from './guess-columns';
-import { FUEL_QUANTITY_RULE, GUESS_RULES } from './guess-rules';
+import { CONSUMPTION_RULE, FUEL_QUANTITY_RULE, GUESS_RULES } from './guess-rules';
 import { sampleColumn, type Grid } from './table';
 
 const CHARGING_WORDS = /(?<!of )charg|\blade(?!stand|zustand)|geladen|added/;
 const RIDING_WORDS = /\bused\b|consum|verbrauch|start odo/;
 const SERVICE_WORDS = /service|\bwork|\bjob\b|maint|repair|wartung|werkstatt|arbeit/;
+const TOTAL_DISTANCE_WORDS = /^(?:(?:total|gesamt) )?(?:kms?|kilomet\w+|mi|miles)(?: (?:total\w*|gesamt))?$/;
+/** Fewer distances than this are too often in order by chance. */
+const MIN_MONOTONIC_COUNT = 5;
+const MARK_SAMPLE_ROW_COUNT = 50;
 
 function sampleNumbers({ rows }: Grid, indexes: number[] = []): number[] {
-  const numbers = indexes.flatMap((index) => sampleColumn(rows, index)).flatMap((cell) => parseNumberCell(cell) ?? []);
-  return numbers.map(({ values }) => Math.min(values['.'], values[',']));
+  const cells = indexes.flatMap((index) => sampleColumn(rows, index));
+  const firstCells = rows.slice(0, MARK_SAMPLE_ROW_COUNT).flatMap((row) => row.cells);
+  const mark = findMajorityMark(cells) ?? findMajorityMark(firstCells);
+  const numbers = cells.flatMap((cell) => parseNumberCell(cell) ?? []);
+  return numbers.map(({ values }) => (mark ? values[mark] : Math.min(values['.'], values[','])));
+}
+
+function isMonotonic(values: number[]): boolean {
+  const directions = new Set(values.map((value, index) => Math.sign(value - (values[index - 1] ?? value))));
+  return !(directions.has(1) && directions.has(-1));
 }
 
 /** NaN when `field` is not mapped, so that every comparison with it is false. */
@@ -27,19 +39,26 @@ function getHeaderWords({ headers }: Grid, indexes: number[] = []): string {
   return indexes.map((index) => headers[index]?.words).join(' ');
 }
 
-/** `km` and `Mileage` can each name a distance or an odometer, and only their values tell which. */
-function settleDistanceColumn(grid: Grid, columns: ColumnIndexes): ColumnIndexes {
-  const { distance, odometer, ...otherColumns } = columns;
-  if (distance && odometer) return columns;
-  const values = sampleNumbers(grid, distance ?? odometer);
-  if (values.length < 2) return columns;
-  if (distance) return Math.min(...values) > MAX_RIDE_KM ? { ...otherColumns, odometer: distance } : columns;
+function holdsOdometers(grid: Grid, indexes: number[]): boolean {
+  const values = sampleNumbers(grid, indexes);
+  const tooLongCount = values.filter((value) => value > MAX_RIDE_KM).length;
+  if (tooLongCount > Math.max(1, values.length / 2)) return true;
+  const isRunningTotal = new Set(values).size >= MIN_MONOTONIC_COUNT && isMonotonic(values);
+  return isRunningTotal && TOTAL_DISTANCE_WORDS.test(getHeaderWords(grid, indexes));
+}
 
-  const directions = new Set(values.map((value, index) => Math.sign(value - (values[index - 1] ?? value))));
-  const isDistance = directions.has(1) && directions.has(-1) && Math.max(...values) <= MAX_RIDE_KM;
-  return isDistance && getHeaderWords(grid, odometer).startsWith('mileage')
-    ? { ...otherColumns, distance: odometer }
-    : columns;
+function holdsDistances(grid: Grid, indexes: number[]): boolean {
+  const values = sampleNumbers(grid, indexes);
+  const isNamedMileage = getHeaderWords(grid, indexes).startsWith('mileage');
+  return isNamedMileage && !isMonotonic(values) && Math.max(...values) <= MAX_RIDE_KM;
+}
+
+/** `km` and `Mileage` can each name a distance or an odometer, and only their values tell which. */
+function resolveDistanceColumn(grid: Grid, columns: ColumnIndexes): ColumnIndexes {
+  const { distance, odometer, ...otherColumns } = columns;
+  if (distance && !odometer && holdsOdometers(grid, distance)) return { ...otherColumns, odometer: distance };
+  if (odometer && !distance && holdsDistances(grid, odometer)) return { ...otherColumns, distance: odometer };
+  return columns;
 }
 
 function hasMixedKinds({ rows }: Grid, { category = [], distance, energy }: ColumnIndexes): boolean {
@@ -74,7 +93,7 @@ function isCostUnitPrice(grid: Grid, columns: ColumnIndexes): boolean {
 
 /** The best guess from the headers and values of `grid`, and the `title` of its worksheet or section. */
 export function guessMapping(grid: Grid, title: string): Mapping {
-  const namedColumns = settleDistanceColumn(grid, guessColumns(grid, GUESS_RULES));
+  const namedColumns = resolveDistanceColumn(grid, guessColumns(grid, GUESS_RULES));
   const columns = namedColumns.fuel ? guessColumns(grid, [FUEL_QUANTITY_RULE], namedColumns) : namedColumns;
   const kind = guessKind(grid, columns, title);
   if (kind === 'charges' && isCostUnitPrice(grid, columns)) {
@@ -82,5 +101,7 @@ export function guessMapping(grid: Grid, title: string): Mapping {
     delete columns.cost;
   }
   if ((kind === 'rides' || kind === 'charges') && columns.title) columns.note ??= columns.title;
-  return { kind, columns };
+  // A dashboard's average can span several rides, so it is used only where nothing else gives the energy.
+  const needsConsumption = kind === 'rides' && !columns.energy && !(columns.startPct && columns.endPct);
+  return { kind, columns: needsConsumption ? guessColumns(grid, [CONSUMPTION_RULE], columns) : columns };
 }

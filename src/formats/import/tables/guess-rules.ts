@@ -36,7 +36,7 @@ const NOT_DISTANCE =
 const ENERGY = /\bk?wh\b|energ/;
 const RATE = /\b(?:per|pro|je|par|por)\b|\brate\b|tarif|\bunit (?:price|cost)|\b100\b/;
 const MONEY =
-  /cost|price|preis|kost|prix|prijs|\bpris|precio|prezzo|cout|paid|spent|betrag|bedrag|montant|importe|money/;
+  /cost|price|preis|kost|prix|prijs|\bpris|precio|prezzo|cout|paid|bezahlt|spent|betrag|bedrag|montant|importe|money/;
 const NOT_ENERGY =
   /meter|z(?:a|ae)hler|compteur|capacity|kapazitat|average|\bavg\b|efficien|anteil|entlad|\bseit\b|regen|\b(?:km|mi)\b/;
 const PARTIAL = /night|\bday\b|peak|solar|\bpv\b|\bakku\b|grid|\bnetz\b|green|loss|verlust|start|\bend\b/;
@@ -46,6 +46,8 @@ const TOTAL = /tota+l|gesamt|\bsumme?\b|\bincl?\b|gross|brutto/;
 const FUEL_NAME =
   /^(?:petrol|gasoline|gasolina|diesel|benzine?|unleaded|super|e10|lpg|l|lit(?:er|re)s?|gal|gallons?)(?: \d+)?$/;
 const PERSONAL = /\b(?:id|uid|rfid|card|driver|user|owner|lat|latitude|lon|lng|longitude|coordinates|gps)\b/;
+const ONE_WORD = /^\S+$/;
+const FRACTION = /^(?:0\.\d+|1)$/;
 
 const NUMBER = ['number', 'serial'] as const;
 const TEXT = ['text'] as const;
@@ -74,6 +76,9 @@ export const GUESS_RULES: readonly GuessRule[] = [
   { field: 'distance', types: NUMBER, required: [DISTANCE], excluded: [NOT_DISTANCE, /^trip$/] },
   { field: 'distance', types: NUMBER, required: [DISTANCE_UNIT], excluded: [NOT_DISTANCE] },
   { field: 'distance', types: NUMBER, required: [/^(?:trip|mileage)$/], isWeak: true },
+  // A workbook keeps the percent sign in the cell's format, and 80% as 0.8.
+  { field: 'startPct', types: NUMBER, required: [START, ONE_WORD], excluded: [ENERGY], value: FRACTION, isWeak: true },
+  { field: 'endPct', types: NUMBER, required: [END, ONE_WORD], excluded: [ENERGY], value: FRACTION, isWeak: true },
 
   { field: 'price', types: NUMBER, required: [MONEY, /\bkwh\b|\bunit\b/], excluded: [NOT_COST, TOTAL] },
   { field: 'price', types: NUMBER, required: [/^(?:unit )?rate\b|tarif|strompreis/], excluded: [/\bkw\b/] },
@@ -87,7 +92,7 @@ export const GUESS_RULES: readonly GuessRule[] = [
   {
     field: 'cost',
     types: NUMBER,
-    required: [/amount|^total$|^summe$|\bfees?\b|^expense/],
+    required: [/amount|^(?:tota+le?|sum(?:m[ae])?|gesamt|gross|brutto)$|\bfees?\b|^expense/],
     excluded: [ENERGY, NOT_COST],
   },
   { field: 'cost', types: NUMBER, required: [MONEY], excluded: [RATE, NOT_COST] },
@@ -115,7 +120,7 @@ export const GUESS_RULES: readonly GuessRule[] = [
     field: 'location',
     types: TEXT,
     required: [
-      /locati|place|station|\bsite\b|where|charger|charg\w+ point|\b(?:lade|stand)?ort\b|ladepunkt|lieu|lugar/,
+      /locati|place|station|\bsite\b|where|charger|charg\w+ point|\b(?:lade|stand)?ort\b|ladepunkt|lieu|lugar|luogo|^(?:wo|plats|sted)$/,
     ],
     excluded: [PERSONAL, /\btyp/],
   },
@@ -135,9 +140,15 @@ export const GUESS_RULES: readonly GuessRule[] = [
   {
     field: 'note',
     types: TEXT,
-    required: [/\bnot[ae]s?\b|comment|remark|memo|notiz|merk[ui]ng|kommentar|purpose|zweck/],
+    required: [/\bnot[ae]s?\b|comment|remark|memo|notiz|merk[ui]ng|kommentar|purpose|zweck|^route$/],
   },
 ];
+
+export const CONSUMPTION_RULE: GuessRule = {
+  field: 'consumption',
+  types: NUMBER,
+  required: [/\b(?:kwh per 100|wh per) (?:km|mi)|\b(?:km|mi?|miles) per kwh\b/],
+};
 
 /** A bare quantity can be read as energy only where a fuel column tells kWh from litres. */
 export const FUEL_QUANTITY_RULE: GuessRule = {

@@ -14,8 +14,8 @@ import { createCellLookup, type Table } from './table';
 
 function createDeclaredTable(sheet: Sheet, sections: Section[], match: LayoutMatch): Table {
   const { format, layout, grid } = match;
-  // A column that the exporter has renamed is looked for as in an unknown table.
-  const rules = GUESS_RULES.filter(({ field, isWeak }) => field in layout.columns && !isWeak);
+  // A column that is selected by name may have been renamed, so it is looked for as in an unknown table.
+  const rules = GUESS_RULES.filter(({ field, isWeak }) => typeof layout.columns[field] === 'string' && !isWeak);
   const columns = guessColumns(grid, rules, match.columns);
   const properties = guessGrid(sections.find(({ title }) => format.propertiesSection?.test(title))?.rows ?? []);
   return {
