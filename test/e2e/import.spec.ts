@@ -11,9 +11,8 @@ function createCsvFile(lines) {
   return { name: 'log.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
-async function chooseFile(app, file) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tapButton('Choose file')]);
-  await chooser.setFiles(file);
+function chooseImportFile(app, file) {
+  return app.chooseFile(app.getButton('Choose file'), file);
 }
 
 async function openImport(app) {
@@ -24,7 +23,7 @@ async function openImport(app) {
 async function startImport(app, file) {
   await app.startWithVehicle(CAR);
   await app.tapButton('Import from a file');
-  await chooseFile(app, file);
+  await chooseImportFile(app, file);
 }
 
 test('a recognised file is previewed, imported in one tap, and undone', async ({ app }) => {
@@ -44,7 +43,7 @@ test('the vehicles of a file are created, chosen or left out, and a second impor
   const leftOut = { 'Vehicle for “Grey Van”': 'Do not import', 'Vehicle for rows that name none': 'Blue Hatch' };
   await app.startFresh();
   await openImport(app);
-  await chooseFile(app, getExamplePath('evcc-de.csv'));
+  await chooseImportFile(app, getExamplePath('evcc-de.csv'));
   await expect(app.getButton('Import 6 records')).toBeDisabled();
   await app.fillForm({ 'Vehicle for “Blue Hatch”': 'New vehicle' });
   await app.saveForm({ Type: 'Car', 'Battery capacity': '60' });
@@ -55,7 +54,7 @@ test('the vehicles of a file are created, chosen or left out, and a second impor
 
   await openImport(app);
   await expect(app.getRow('Undo the last import')).toContainText('5 records');
-  await chooseFile(app, getExamplePath('evcc-de.csv'));
+  await chooseImportFile(app, getExamplePath('evcc-de.csv'));
   await app.fillForm(leftOut);
   await expect(app.getGroup('Already in the logbook')).toContainText('Lines 2–5, 7');
   await expect(app.getButton('Nothing to import')).toBeDisabled();
@@ -77,7 +76,7 @@ test('a refused file names its cause, and a cancelled import stores nothing', as
   await startImport(app, createCsvFile(['Just some notes']));
   await expect(app.getScreen()).toContainText('No table with dates was found');
 
-  await chooseFile(app, createCsvFile(['Date,km', ...Array(60_000).fill('2026-03-01,1')]));
+  await chooseImportFile(app, createCsvFile(['Date,km', ...Array(60_000).fill('2026-03-01,1')]));
   await app.tapButton('Import 60,000 records');
   await expect(app.page.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
   await app.answerDialog('Cancel');
@@ -101,7 +100,7 @@ test('an export restores an import that was undone later', async ({ app, page })
   await app.getRow('Undo the last import').click();
   await app.answerDialog('Undo import');
   await expect(app.getRow('Undo the last import')).toBeHidden();
-  await chooseFile(app, {
+  await chooseImportFile(app, {
     name: download.suggestedFilename(),
     mimeType: 'application/zip',
     buffer: readFileSync(await download.path()),

@@ -13,7 +13,7 @@ import { hideToast, showToast } from '@/ui/toast';
 
 import { ContentComparison } from './content-comparison';
 import { describeRestoreError } from './describe-errors';
-import { useExclusiveAction } from './use-exclusive-action';
+import { useExclusiveAction } from '../shared/use-exclusive-action';
 
 /** What a restore replaces: an open logbook, or a database that cannot be opened. */
 interface RestoreTarget {

@@ -12,7 +12,7 @@ import { useProgress } from '@/ui/progress';
 import { showErrorToast, showToast } from '@/ui/toast';
 
 import { describeBackupError } from './describe-errors';
-import { useExclusiveAction } from './use-exclusive-action';
+import { useExclusiveAction } from '../shared/use-exclusive-action';
 
 export function useSaveBackup(): () => Promise<void> {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScrollContent } from '@/ui/screen';
 import { Select } from '@/ui/select';
 
-import { useCountOptions } from '../import/use-count-options';
+import { useCountOptions } from '../shared/use-count-options';
 import { PeriodPicker } from '../period/period-picker';
 import { getVehicleOptions } from '../shared/options';
 import { ExportButton } from './export-button';

@@ -15,7 +15,7 @@ import { Caption, Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
 import { useAmountsFormatter } from './use-amounts-formatter';
-import { useCountOptions } from './use-count-options';
+import { useCountOptions } from '../shared/use-count-options';
 import type { Rates } from './use-rates';
 import { useUndoImport } from './use-undo-import';
 

@@ -15,7 +15,7 @@ import { Notice } from '@/ui/notice';
 import { ScrollContent } from '@/ui/screen';
 import { Caption, Text } from '@/ui/text';
 
-import { useCountOptions } from './use-count-options';
+import { useCountOptions } from '../shared/use-count-options';
 import { useUndoImport } from './use-undo-import';
 
 function LastImportCard(): ReactNode {

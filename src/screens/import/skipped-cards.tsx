@@ -10,7 +10,7 @@ import { Column, Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/text';
 
 import { formatLineRanges } from './line-ranges';
-import { useCountOptions } from './use-count-options';
+import { useCountOptions } from '../shared/use-count-options';
 
 const INITIAL_RANGE_COUNT = 20;
 const MORE_RANGE_COUNT = 500;

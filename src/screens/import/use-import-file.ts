@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportProgress } from '@/domain/progress';
@@ -8,6 +8,8 @@ import type { Table } from '@/formats/import/tables/table';
 import type { PickedFile } from '@/logbook/ports';
 import { usePorts } from '@/state/ports';
 import { useProgress } from '@/ui/progress';
+
+import { useExclusiveAction } from '../shared/use-exclusive-action';
 
 export interface ImportFile {
   id: string;
@@ -36,8 +38,6 @@ export function useImportFile(): ImportFileState & { chooseFile(): Promise<void>
   const { files, createId } = usePorts();
   const runWithProgress = useProgress();
   const [state, setState] = useState<ImportFileState>({});
-  // The system picker rejects a second request while it is open.
-  const isChoosingRef = useRef(false);
 
   async function loadFile(): Promise<void> {
     const picked = await files.pickFile();
@@ -52,12 +52,6 @@ export function useImportFile(): ImportFileState & { chooseFile(): Promise<void>
     setState({ errorMessage: t(`importErrors.${refusal?.code ?? 'unreadable'}`, { line: refusal?.line ?? '' }) });
   }
 
-  async function chooseFile(): Promise<void> {
-    if (isChoosingRef.current) return;
-    isChoosingRef.current = true;
-    await loadFile().catch(showError);
-    isChoosingRef.current = false;
-  }
-
+  const chooseFile = useExclusiveAction(() => loadFile().catch(showError));
   return { ...state, chooseFile };
 }

@@ -17,7 +17,7 @@ import { Screen, ScrollContent } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { showErrorToast } from '@/ui/toast';
 
-import { useExclusiveAction } from '../backup/use-exclusive-action';
+import { useExclusiveAction } from '../shared/use-exclusive-action';
 import { useRestoreFlow } from '../backup/use-restore-flow';
 
 interface RecoveryScreenProps {
