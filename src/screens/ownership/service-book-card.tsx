@@ -1,27 +1,27 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Report } from '@/formats/report/report';
 import { readServiceBook } from '@/logbook/ownership/read-service-book';
 import { useLogbook } from '@/state/logbook';
-import { useFormatter } from '@/state/settings';
 import { useExport } from '@/state/use-export';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { SwitchRow } from '@/ui/switch-row';
 import { Caption } from '@/ui/text';
 
+import { useTextContext } from '../shared/use-text-context';
+
 export function ServiceBookCard({ vehicleId }: { vehicleId: string }): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const context = useTextContext();
+  const { t } = context;
   const logbook = useLogbook();
   const { exportPdf, isExporting } = useExport();
   const [includesCosts, setIncludesCosts] = useState(false);
 
   async function buildReport(): Promise<Report> {
     const { buildServiceBookReport } = await import('./service-book-report');
-    return buildServiceBookReport(await readServiceBook(logbook, vehicleId), { t, formatter, includesCosts });
+    return buildServiceBookReport(await readServiceBook(logbook, vehicleId), { ...context, includesCosts });
   }
 
   return (

@@ -8,7 +8,8 @@ import { joinDetails } from '@/i18n/formatter';
 import type { ServiceBook } from '@/logbook/ownership/read-service-book';
 
 import { buildCapacityChart, formatCapacity } from '../battery/capacity-chart';
-import { describeDueValues, describeInterval, type TextContext } from '../service/describe-task';
+import { describeDueValues, describeInterval } from '../service/describe-task';
+import type { TextContext } from '../shared/use-text-context';
 
 interface ReportOptions extends TextContext {
   includesCosts: boolean;

@@ -1,6 +1,5 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/calendar';
 import { getLocalDate } from '@/domain/moment';
@@ -9,12 +8,13 @@ import type { Vehicle } from '@/domain/vehicle';
 import type { CalendarEvent } from '@/formats/calendar';
 import { joinDetails } from '@/i18n/formatter';
 import { usePorts } from '@/state/ports';
-import { useFormatter } from '@/state/settings';
 import { useExport } from '@/state/use-export';
 import { Button } from '@/ui/button';
 import { useDialog } from '@/ui/dialog';
 
-import { describeDueValues, describeEstimate, type TextContext } from './describe-task';
+import type { TextContext } from '../shared/use-text-context';
+import { useTextContext } from '../shared/use-text-context';
+import { describeDueValues, describeEstimate } from './describe-task';
 
 interface CalendarButtonProps {
   vehicle: Vehicle;
@@ -40,14 +40,14 @@ function buildEvents(
 }
 
 export function CalendarButton(props: CalendarButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const context = useTextContext();
+  const { t } = context;
   const { getNow } = usePorts();
   const { exportFile } = useExport();
   const showDialog = useDialog();
 
   async function shareCalendar(): Promise<void> {
-    const events = buildEvents(props, getLocalDate(getNow()), { t, formatter });
+    const events = buildEvents(props, getLocalDate(getNow()), context);
     if (events.length === 0) {
       const text = { title: t('service.noDatesTitle'), message: t('service.noDatesMessage') };
       await showDialog({ ...text, actions: [], cancelLabel: t('common.close') });

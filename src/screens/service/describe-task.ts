@@ -3,9 +3,7 @@ import type { DueValues, TaskInterval } from '@/domain/service/task';
 import type { Countdown, TaskStatus } from '@/domain/service/urgency';
 import type { Formatter } from '@/i18n/formatter';
 
-import type { FormEnvironment } from '../form/field-schemas';
-
-export type TextContext = Pick<FormEnvironment, 't' | 'formatter'>;
+import type { TextContext } from '../shared/use-text-context';
 
 const MAX_FRACTIONAL_KM = 10;
 

@@ -1,25 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { selectTaskSuggestions } from '@/domain/service/suggestions';
 import type { Vehicle } from '@/domain/vehicle';
 import type { ServicePlan } from '@/logbook/service/read-service-plan';
-import { useFormatter, useSettings } from '@/state/settings';
 import { Card } from '@/ui/card';
 import { MenuRow } from '@/ui/menu-row';
 import { Caption } from '@/ui/text';
 
 import { openScreen } from '../shared/routes';
+import { useTextContext } from '../shared/use-text-context';
 import { describeInterval } from './describe-task';
 
 /** Each suggestion opens the task form prefilled, so none is added without Save. */
 export function SuggestionsCard({ vehicle, plan }: { vehicle: Vehicle; plan: ServicePlan }): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const context = useTextContext();
+  const { t } = context;
   const suggestions = selectTaskSuggestions({
     type: vehicle.type,
-    unit: useSettings().distanceUnit,
+    unit: context.settings.distanceUnit,
     taskTitles: plan.forecasts.map(({ task }) => task.title),
     hasJobs: plan.hasJobs,
     getTitle: (name) => t(`service.suggestions.${name}`),
@@ -32,7 +31,7 @@ export function SuggestionsCard({ vehicle, plan }: { vehicle: Vehicle; plan: Ser
         <MenuRow
           key={name}
           label={t(`service.suggestions.${name}`)}
-          detail={describeInterval(interval, { t, formatter })}
+          detail={describeInterval(interval, context)}
           icon={Plus}
           onPress={() => openScreen('/task', { vehicleId: vehicle.id, suggestionName: name })}
         />

@@ -1,10 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TaskForecast } from '@/domain/service/forecast';
-import { useFormatter } from '@/state/settings';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Caption, Text } from '@/ui/text';
@@ -12,12 +10,13 @@ import { MIN_TOUCH_SIZE, SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { openScreen } from '../shared/routes';
+import { useTextContext } from '../shared/use-text-context';
 import { describeDueValues, describeEstimate, describeInterval, describeUrgency } from './describe-task';
 import { UrgencyBadge } from './urgency-badge';
 
 export function TaskRow({ forecast }: { forecast: TaskForecast }): ReactNode {
-  const { t } = useTranslation();
-  const context = { t, formatter: useFormatter() };
+  const context = useTextContext();
+  const { t } = context;
   const { task, urgency } = forecast;
   const { id, vehicleId } = task;
   const dueText = describeDueValues(task, context);

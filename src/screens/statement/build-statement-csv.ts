@@ -6,7 +6,7 @@ import { formatCsv, type CsvRow } from '@/formats/csv-writer';
 import type { OutgoingFile } from '@/logbook/ports';
 import type { VehicleStatement } from '@/logbook/statistics/read-statement';
 
-import type { ContentContext } from '../statistics/content/content-context';
+import type { TextContext } from '../shared/use-text-context';
 import { getLocationName } from '../statistics/content/describe-charging';
 import { getStatementBaseName } from './describe-statement';
 
@@ -17,7 +17,7 @@ function getAmount(money: Money | null): number | null {
 /** Units are in the header, so that a spreadsheet reads every figure as a number. */
 export function buildStatementCsv(
   statement: VehicleStatement,
-  context: ContentContext,
+  context: TextContext,
   decimalMark: DeviceLocale['decimalMark'],
 ): OutgoingFile {
   const { t, settings } = context;

@@ -3,13 +3,13 @@ import type { Report, Table } from '@/formats/report/report';
 import { joinDetails } from '@/i18n/formatter';
 import type { VehicleStatement } from '@/logbook/statistics/read-statement';
 
-import type { ContentContext } from '../statistics/content/content-context';
+import type { TextContext } from '../shared/use-text-context';
 import { getLocationName } from '../statistics/content/describe-charging';
 import { describeStatementTotals, getStatementBaseName } from './describe-statement';
 
 type StatementColumn = Table['columns'][number] & { formatCell(row: Charge): string; total?: string };
 
-function listColumns(statement: VehicleStatement, { t, formatter }: ContentContext): StatementColumn[] {
+function listColumns(statement: VehicleStatement, { t, formatter }: TextContext): StatementColumn[] {
   const feesColumn: StatementColumn = {
     label: t('statement.fees'),
     kind: 'number',
@@ -42,7 +42,7 @@ function listColumns(statement: VehicleStatement, { t, formatter }: ContentConte
   ];
 }
 
-export function buildStatementReport(statement: VehicleStatement, context: ContentContext): Report {
+export function buildStatementReport(statement: VehicleStatement, context: TextContext): Report {
   const { t, formatter } = context;
   const { vehicle, range, rows, locations, estimatedCount } = statement;
   const columns = listColumns(statement, context);

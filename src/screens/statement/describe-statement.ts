@@ -1,16 +1,16 @@
 import type { Figure } from '@/formats/report/report';
 import type { VehicleStatement } from '@/logbook/statistics/read-statement';
 
-import type { ContentContext } from '../statistics/content/content-context';
+import type { TextContext } from '../shared/use-text-context';
 
 /** The dates come before the name, because a long file name is cut at its end. */
-export function getStatementBaseName({ vehicle, range }: VehicleStatement, { t }: ContentContext): string {
+export function getStatementBaseName({ vehicle, range }: VehicleStatement, { t }: TextContext): string {
   return `${t('statement.title')} ${range.from} ${range.to} ${vehicle.name}`;
 }
 
 export function describeStatementTotals(
   { rows, energyKwh, cost, unknownCostCount }: VehicleStatement,
-  { t, formatter }: ContentContext,
+  { t, formatter }: TextContext,
 ): { figures: Figure[]; notes: string[] } {
   return {
     figures: [

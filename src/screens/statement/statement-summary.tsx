@@ -12,7 +12,7 @@ import { Card } from '@/ui/card';
 import { Stat, StatRow } from '@/ui/figures';
 import { Row } from '@/ui/layout';
 
-import { useFormEnvironment } from '../form/use-zod-form';
+import { useTextContext } from '../shared/use-text-context';
 import { Notes } from '../statistics/figure-views';
 import { buildStatementReport } from './build-statement-report';
 import { describeStatementTotals } from './describe-statement';
@@ -24,7 +24,7 @@ interface StatementSummaryProps {
 }
 
 export function StatementSummary({ statement, isStale }: StatementSummaryProps): ReactNode {
-  const context = useFormEnvironment();
+  const context = useTextContext();
   const { t, formatter } = context;
   const { locale } = usePorts();
   const { exportPdf, exportFile, isExporting } = useExport();

@@ -7,13 +7,13 @@ import { useRead } from '@/state/use-read';
 import { AsyncContent } from '@/ui/async-content';
 import { Card, Divider } from '@/ui/card';
 
-import { useFormEnvironment } from '../form/use-zod-form';
+import { useTextContext } from '../shared/use-text-context';
 import { ComparisonList } from './comparison-list';
 import { describeCharging } from './content/describe-charging';
 import { FigureRows, Notes, StatGrid } from './figure-views';
 
 function HabitCards({ habits }: { habits: ChargingHabits }): ReactNode {
-  const context = useFormEnvironment();
+  const context = useTextContext();
   const { t } = context;
   const { figures, notes, locationTypes, mainLocations, levels } = describeCharging(habits, context);
   return (

@@ -7,14 +7,14 @@ import { Card, Divider } from '@/ui/card';
 import { MenuRow } from '@/ui/menu-row';
 import { Text } from '@/ui/text';
 
-import { useFormEnvironment } from '../form/use-zod-form';
 import { openScreen } from '../shared/routes';
+import { useTextContext } from '../shared/use-text-context';
 import { VEHICLE_ICONS } from '../shared/vehicle-icons';
 import { describeSavings } from './content/describe-savings';
 import { FigureRows, Notes, StatGrid } from './figure-views';
 
 function AlternativeRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const { t, formatter } = useFormEnvironment();
+  const { t, formatter } = useTextContext();
   const cost = vehicle.alternative && formatter.formatCostPerDistance(getAlternativeCostPerKm(vehicle.alternative));
   return (
     <MenuRow
@@ -27,7 +27,7 @@ function AlternativeRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
 }
 
 export function SavingsCard({ statistics }: { statistics: PeriodStatistics }): ReactNode {
-  const context = useFormEnvironment();
+  const context = useTextContext();
   const savings = describeSavings(statistics, context);
   return (
     <Card title={context.t('savings.title')}>

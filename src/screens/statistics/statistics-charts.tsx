@@ -6,8 +6,8 @@ import { Divider } from '@/ui/card';
 import { ChipGroup } from '@/ui/chip-group';
 
 import { ChartCard } from '../charts/chart-card';
-import { useFormEnvironment } from '../form/use-zod-form';
 import { getVehicleOptions } from '../shared/options';
+import { useTextContext } from '../shared/use-text-context';
 import { describeCharts, type EfficiencyChart } from './content/describe-charts';
 import { describeCostPerDistance } from './content/describe-totals';
 import { StatGrid } from './figure-views';
@@ -41,7 +41,7 @@ function EfficiencyCard({
 }
 
 export function StatisticsCharts({ statistics }: { statistics: PeriodStatistics }): ReactNode {
-  const context = useFormEnvironment();
+  const context = useTextContext();
   const { t } = context;
   const charts = useMemo(() => describeCharts(statistics, context), [statistics, context]);
   return (

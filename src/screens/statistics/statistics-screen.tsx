@@ -21,9 +21,9 @@ import { Screen, ScrollContent } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { Caption } from '@/ui/text';
 
-import { useFormEnvironment } from '../form/use-zod-form';
 import { PeriodPicker } from '../period/period-picker';
 import { getVehicleOptions } from '../shared/options';
+import { useTextContext } from '../shared/use-text-context';
 import { ChargingCards } from './charging-cards';
 import { ComparisonList } from './comparison-list';
 import { buildStatisticsReport } from './content/build-report';
@@ -58,7 +58,7 @@ function FilterRow({ statistics, onSelectVehicle }: StatisticsContentProps): Rea
 }
 
 function VehiclesCard({ statistics }: { statistics: Statistics }): ReactNode {
-  const comparison = describeVehicles(statistics, useFormEnvironment());
+  const comparison = describeVehicles(statistics, useTextContext());
   return (
     <Card title={comparison.title}>
       <ComparisonList comparison={comparison} />
@@ -84,7 +84,7 @@ const StatisticsContent = memo(function StatisticsContent(props: StatisticsConte
 });
 
 export function StatisticsScreen(): ReactNode {
-  const context = useFormEnvironment();
+  const context = useTextContext();
   const { t } = context;
   const logbook = useLogbook();
   const { exportPdf, isExporting } = useExport();

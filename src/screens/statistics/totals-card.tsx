@@ -8,7 +8,7 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { useFormEnvironment } from '../form/use-zod-form';
+import { useTextContext } from '../shared/use-text-context';
 import { describeTotals, type TotalFigure } from './content/describe-totals';
 import { Notes, StatGrid } from './figure-views';
 
@@ -24,7 +24,7 @@ function renderChange({ changePct, detail }: TotalFigure): ReactNode {
 }
 
 export function TotalsCard({ statistics }: { statistics: Statistics }): ReactNode {
-  const context = useFormEnvironment();
+  const context = useTextContext();
   const { figures, notes } = describeTotals(statistics, context);
   return (
     <Card aria-label={context.t('statistics.totals')}>

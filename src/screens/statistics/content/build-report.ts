@@ -4,20 +4,20 @@ import type { Report, ReportSection } from '@/formats/report/report';
 import { joinDetails } from '@/i18n/formatter';
 import type { Statistics } from '@/logbook/statistics/read-statistics';
 
+import type { TextContext } from '../../shared/use-text-context';
 import { convertToTable } from './comparison';
-import type { ContentContext } from './content-context';
 import { describeCharging } from './describe-charging';
 import { describeCharts } from './describe-charts';
 import { describeSavings } from './describe-savings';
 import { describeCostPerDistance, describeTotals } from './describe-totals';
 import { describeVehicles } from './describe-vehicles';
 
-function listCharts(statistics: Statistics, context: ContentContext): Chart[] {
+function listCharts(statistics: Statistics, context: TextContext): Chart[] {
   const { distance, energyCharged, costByCategory, costPerDistance, efficiency } = describeCharts(statistics, context);
   return [distance, energyCharged, costByCategory, costPerDistance, ...efficiency.map(({ chart }) => chart)];
 }
 
-function listChargingSections(habits: ChargingHabits, context: ContentContext): ReportSection[] {
+function listChargingSections(habits: ChargingHabits, context: TextContext): ReportSection[] {
   if (habits.overall.chargeCount === 0) return [];
   const { figures, levels, notes, locationTypes, mainLocations } = describeCharging(habits, context);
   return [
@@ -27,14 +27,14 @@ function listChargingSections(habits: ChargingHabits, context: ContentContext): 
   ];
 }
 
-function listSavingsSections(statistics: Statistics, context: ContentContext): ReportSection[] {
+function listSavingsSections(statistics: Statistics, context: TextContext): ReportSection[] {
   const savings = describeSavings(statistics, context);
   if (!savings) return [];
   const { operands, result, notes } = savings;
   return [{ kind: 'facts', title: context.t('savings.title'), figures: [...operands, result], notes }];
 }
 
-export function buildStatisticsReport(statistics: Statistics, habits: ChargingHabits, context: ContentContext): Report {
+export function buildStatisticsReport(statistics: Statistics, habits: ChargingHabits, context: TextContext): Report {
   const { t, formatter } = context;
   const { figures, notes } = describeTotals(statistics, context);
   return {

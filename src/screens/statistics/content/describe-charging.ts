@@ -10,8 +10,8 @@ import {
 } from '@/domain/statistics/charging-habits';
 import type { Figure } from '@/formats/report/report';
 
+import type { TextContext } from '../../shared/use-text-context';
 import type { Comparison, ComparisonRow } from './comparison';
-import type { ContentContext } from './content-context';
 
 export interface ChargingContent {
   figures: Figure[];
@@ -27,7 +27,7 @@ export function getLocationName({ locationLabel, isHome }: ChargeLocation, t: TF
   return t(isHome ? 'charge.home' : 'charge.public');
 }
 
-function describeLevels(end: 'start' | 'end', levels: LevelSummary | null, { t, formatter }: ContentContext): Figure[] {
+function describeLevels(end: 'start' | 'end', levels: LevelSummary | null, { t, formatter }: TextContext): Figure[] {
   if (!levels) return [];
   const { medianPct, chargeCount, extremeCount } = levels;
   const level = formatter.formatPercent(end === 'start' ? LOW_BATTERY_PCT : FULL_BATTERY_PCT);
@@ -44,7 +44,7 @@ function describeLevels(end: 'start' | 'end', levels: LevelSummary | null, { t, 
   ];
 }
 
-export function describeCharging(habits: ChargingHabits, context: ContentContext): ChargingContent {
+export function describeCharging(habits: ChargingHabits, context: TextContext): ChargingContent {
   const { t, formatter, settings } = context;
   const { overall } = habits;
   const formatPrice = (price: number | null): string =>

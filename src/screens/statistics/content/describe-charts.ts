@@ -9,7 +9,7 @@ import type { Vehicle } from '@/domain/vehicle';
 import type { Chart, ChartPoint } from '@/formats/chart/chart';
 import { joinDetails, type Formatter } from '@/i18n/formatter';
 
-import type { ContentContext } from './content-context';
+import type { TextContext } from '../../shared/use-text-context';
 
 /** Up to this many months, an axis label needs no year. */
 const MAX_YEARLESS_MONTH_COUNT = 13;
@@ -42,7 +42,7 @@ function getAxisFormat({ bucketUnit, buckets }: PeriodStatistics): Intl.DateTime
 
 export function describeCharts(
   statistics: PeriodStatistics,
-  { t, formatter, settings }: ContentContext,
+  { t, formatter, settings }: TextContext,
 ): StatisticsCharts {
   const { buckets, bucketUnit, totals } = statistics;
   const unit = settings.distanceUnit;

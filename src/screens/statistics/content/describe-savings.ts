@@ -3,12 +3,12 @@ import { computeSavings } from '@/domain/savings';
 import type { PeriodStatistics } from '@/domain/statistics/statistics';
 import type { Figure } from '@/formats/report/report';
 
-import type { ContentContext } from './content-context';
+import type { TextContext } from '../../shared/use-text-context';
 
 /** Returns null when no vehicle has an alternative to compare with. */
 export function describeSavings(
   { vehicles }: PeriodStatistics,
-  { t, formatter, settings }: ContentContext,
+  { t, formatter, settings }: TextContext,
 ): { result: Figure; operands: Figure[]; notes: string[] } | null {
   const savings = computeSavings(vehicles, settings.currency);
   if (!savings) return null;

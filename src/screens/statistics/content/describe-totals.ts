@@ -3,7 +3,7 @@ import { getChangePct, getCostPerKm, type Totals } from '@/domain/statistics/tot
 import type { Figure } from '@/formats/report/report';
 import type { Statistics } from '@/logbook/statistics/read-statistics';
 
-import type { ContentContext } from './content-context';
+import type { TextContext } from '../../shared/use-text-context';
 
 /** Below this share of the distance, the owner is told how much of it the energy used covers. */
 const FULL_COVERAGE_SHARE = 0.99;
@@ -13,7 +13,7 @@ export interface TotalFigure extends Figure {
   changePct: number | null;
 }
 
-function listNotes(totals: Totals, { t, formatter }: ContentContext): string[] {
+function listNotes(totals: Totals, { t, formatter }: TextContext): string[] {
   const { distanceKm, unloggedKm, kmWithEnergy, unknownCostCount } = totals;
   const notes: string[] = [];
   if (roundHalfUp(unloggedKm, 1) > 0) {
@@ -28,7 +28,7 @@ function listNotes(totals: Totals, { t, formatter }: ContentContext): string[] {
 
 export function describeTotals(
   { totals, previous }: Statistics,
-  context: ContentContext,
+  context: TextContext,
 ): { figures: TotalFigure[]; notes: string[] } {
   const { t, formatter } = context;
 
@@ -65,7 +65,7 @@ export function describeTotals(
 
 export function describeCostPerDistance(
   { cost, chargingCost, distanceKm }: Totals,
-  { t, formatter }: ContentContext,
+  { t, formatter }: TextContext,
 ): Figure[] {
   const unit = formatter.distanceUnit;
   return [

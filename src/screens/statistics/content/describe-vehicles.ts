@@ -1,14 +1,14 @@
 import type { PeriodStatistics, VehicleStatistics } from '@/domain/statistics/statistics';
 import { getCostPerKm } from '@/domain/statistics/totals';
 
+import type { TextContext } from '../../shared/use-text-context';
 import type { Comparison, ComparisonRow } from './comparison';
-import type { ContentContext } from './content-context';
 
 function isMeasuredAtPlug({ efficiency }: VehicleStatistics): boolean {
   return efficiency?.source === 'plug';
 }
 
-function listFigures(statistics: VehicleStatistics, { t, formatter }: ContentContext): ComparisonRow['figures'] {
+function listFigures(statistics: VehicleStatistics, { t, formatter }: TextContext): ComparisonRow['figures'] {
   const { distanceKm, usedKwh, chargedKwh, cost } = statistics.totals;
   const efficiency = formatter.formatEfficiency(statistics.efficiency?.whPerKm ?? null);
   return [
@@ -24,7 +24,7 @@ function listFigures(statistics: VehicleStatistics, { t, formatter }: ContentCon
   ];
 }
 
-export function describeVehicles({ vehicles, totals }: PeriodStatistics, context: ContentContext): Comparison {
+export function describeVehicles({ vehicles, totals }: PeriodStatistics, context: TextContext): Comparison {
   const { t } = context;
   return {
     title: t('statistics.vehicles'),
