@@ -110,7 +110,7 @@ export const recovery = {
 };
 
 export const screenError = {
-  title: 'Etwas ist schiefgelaufen',
+  title: 'Etwas ging schief',
   message: 'Diese Ansicht konnte nicht gezeigt werden. Deine gespeicherten Einträge sind unverändert.',
   notFoundTitle: 'Diese Ansicht gibt es nicht',
   notFoundMessage: 'Der geöffnete Link führt in EV Logbook nirgendwohin.',

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { listForeignCurrencies } from '@/formats/import/questions';
 import { importRecords, type ImportPlan } from '@/logbook/import/import-records';
@@ -18,6 +19,9 @@ import { useAmountsFormatter } from './use-amounts-formatter';
 import { useCountOptions } from '../shared/use-count-options';
 import type { Rates } from './use-rates';
 import { useUndoImport } from './use-undo-import';
+
+/** With larger text, a footer with the totals would leave no room above the keyboard. */
+const MAX_TOTALS_FONT_SCALE = 1.3;
 
 function useSubmitImport(): (plan: ImportPlan) => Promise<void> {
   const { t } = useTranslation();
@@ -67,6 +71,7 @@ export function ImportFooter({ result, fraction, rates }: ImportFooterProps): Re
   const { currency } = useSettings();
   const getCountOptions = useCountOptions();
   const submitImport = useSubmitImport();
+  const { fontScale } = useWindowDimensions();
   const { data: preview, isFetching } = result;
   if (!preview) return isFetching && <Meter fraction={fraction} />;
 
@@ -75,7 +80,7 @@ export function ImportFooter({ result, fraction, rates }: ImportFooterProps): Re
   return (
     <>
       {isFetching && fraction > 0 && <Meter fraction={fraction} />}
-      <LiveTotals preview={preview} />
+      {fontScale <= MAX_TOTALS_FONT_SCALE && <LiveTotals preview={preview} />}
       {!preview.isSettled && <Caption>{t('importing.answerFirst')}</Caption>}
       <Button
         label={recordCount === 0 ? t('importing.nothingNew') : t('importing.submit', getCountOptions(recordCount))}
