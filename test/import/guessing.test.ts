@@ -51,6 +51,18 @@ test.each([
   ['Date,Trip miles,mi/kWh\n2026-03-01,40,4', { kind: 'ride', energyKwh: 10 }],
   ['Date;Distance (km);Conso (kWh/100km)\n2026-03-01;200;15,5', { kind: 'ride', energyKwh: 31 }],
   ['Date,kWh,Cost\n2026-03-01,10,Free', { cost: 0, ignoredFields: [] }],
+  ['Date,Day kWh,Night kWh,Cost\n2026-03-01,2,10,1.5', { energyKwh: 12, cost: 1.5 }],
+  ['Date,Day kWh,Night kWh,Total kWh\n2026-03-01,2,10,12', { energyKwh: 12 }],
+  ['Date,Home kWh,Public kWh,Home cost,Public cost\n2026-03-01,10,20,1.5,12', { energyKwh: 30, cost: 13.5 }],
+  ['Date,Home kWh,Solar kWh\n2026-03-01,10,4', { energyKwh: 10 }],
+  ['Date,Peak kWh,Off-peak kWh,Peak price/kWh\n2026-03-01,2,10,0.3', { energyKwh: 12, cost: null }],
+  ['Datum;kWh;Pris\n2026-03-01;40;1,50\n2026-03-02;18;1,50\n2026-03-03;35;1,55', { pricePerKwh: 1.5, cost: 60 }],
+  ['Datum;kWh;Pris (öre/kWh)\n2026-03-01;10;150', { cost: 15 }],
+  ['Date,Distance (km),Energy\n2026-03-01,20,180', { kind: 'ride', energyKwh: 0.18 }],
+  [
+    'Date,Battery,,Odometer km,\n,Start,End,Start,End\n2026-03-01,90,60,1000,1050',
+    { kind: 'ride', distanceKm: 50, startPct: 90, endPct: 60 },
+  ],
 ])('guesses %j', async (text, expected) => {
   expect(await readFirstRecord(text)).toMatchObject(expected);
 });
@@ -122,4 +134,9 @@ test.each(['March total,60,', '2026-03-31,60,Monthly total'])('%s is a totals ro
 test('assigning a column takes it from the field that had it', () => {
   const mapping = { kind: 'charges', columns: { date: [0], cost: [1] } };
   expect(assignColumn(mapping, 'energy', 1).columns).toEqual({ date: [0], energy: [1] });
+});
+
+test('assigning one part of a sum leaves the other parts', () => {
+  const mapping = { kind: 'charges', columns: { energy: [1, 2] } };
+  expect(assignColumn(mapping, 'cost', 2).columns).toEqual({ energy: [1], cost: [2] });
 });

@@ -69,7 +69,7 @@ export type MappableField = (typeof MAPPABLE_FIELDS)[TableKind][number];
 /** What a column can mean. Only a declared format uses the fields that are not mappable. */
 export type Field = MappableField | 'timestamp' | 'country' | 'activity';
 
-/** Column indexes by field. Where a field has several, each row uses the first that holds a value. */
+/** Column indexes by field. Several are alternatives in a declared format, and parts of a sum in a guessed table. */
 export type ColumnIndexes = Partial<Record<Field, number[]>>;
 
 export interface Mapping {
@@ -80,6 +80,8 @@ export interface Mapping {
 
 /** Maps `field` to the column `index`, and takes that column from any other field. Null unmaps `field`. */
 export function assignColumn({ kind, columns }: Mapping, field: Field, index: number | null): Mapping {
-  const otherColumns = Object.entries(columns).filter(([name, indexes]) => name !== field && indexes[0] !== index);
+  const otherColumns = Object.entries(columns)
+    .map(([name, indexes]) => [name, indexes.filter((other) => other !== index)] as const)
+    .filter(([name, indexes]) => name !== field && indexes.length > 0);
   return { kind, columns: Object.fromEntries(index === null ? otherColumns : [...otherColumns, [field, [index]]]) };
 }

@@ -14,6 +14,12 @@ import { Select } from '@/ui/select';
 const ESSENTIAL_FIELD_COUNT = 2;
 const EXAMPLE_ROW_COUNT = 50;
 const MAX_EXAMPLE_LENGTH = 24;
+/** The option of a field that is the sum of several columns. */
+const SUM_OF_COLUMNS = -1;
+
+function truncateExample(text: string): string {
+  return text.length > MAX_EXAMPLE_LENGTH ? `${text.slice(0, MAX_EXAMPLE_LENGTH)}…` : text;
+}
 
 interface MappingCardProps {
   table: Table;
@@ -42,21 +48,24 @@ function MappingCard({ table, isOnlyTable, onChange }: MappingCardProps): ReactN
       value: index,
       label: joinDetails(
         header.text || t('importMapping.column', { number: index + 1 }),
-        String(sampleColumn(exampleRows, index, 1)).slice(0, MAX_EXAMPLE_LENGTH),
+        truncateExample(String(sampleColumn(exampleRows, index, 1))),
       ),
     })),
   ];
 
   function renderField(field: MappableField): ReactNode {
+    const indexes = mapping.columns[field] ?? [];
+    const isSum = indexes.length > 1 && !table.source;
+    const sumOption = { value: SUM_OF_COLUMNS, label: indexes.map((index) => headers[index]?.text).join(' + ') };
     return (
       <Select
         key={field}
         label={t(
           mapping.kind === 'readings' && field === 'endPct' ? 'common.battery' : `importMapping.fields.${field}`,
         )}
-        options={columnOptions}
-        value={mapping.columns[field]?.[0] ?? null}
-        onChange={(index) => onChange(assignColumn(mapping, field, index))}
+        options={isSum ? [sumOption, ...columnOptions] : columnOptions}
+        value={isSum ? SUM_OF_COLUMNS : (indexes[0] ?? null)}
+        onChange={(index) => index !== SUM_OF_COLUMNS && onChange(assignColumn(mapping, field, index))}
       />
     );
   }

@@ -46,7 +46,7 @@ const NATIONAL_CURRENCIES = (
 ).split(' ');
 
 /** Hundredths of the currency unit, as in `7.5p` or `ct/kWh`. */
-export const MINOR_UNIT = /(?:^| )(?:p|pence|c|ct|cents?|rp|¢)(?: per kwh)?$/;
+export const MINOR_UNIT = /(?:^| )(?:p|pence|c|ct|cents?|rp|[oø]re|¢)(?: per kwh)?$/;
 
 /** The ISO code that `text` names. A shared sign such as `$` means `logbookCurrency` where it can. */
 export function findCurrency(text: string, logbookCurrency: string): string | undefined {

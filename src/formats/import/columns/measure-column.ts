@@ -1,4 +1,5 @@
-import { DISTANCE_UNITS, KM_PER_UNIT, type DistanceUnit } from '@/domain/units';
+import { getMedian } from '@/domain/collections';
+import { DISTANCE_UNITS, KM_PER_UNIT, WH_PER_KWH, type DistanceUnit } from '@/domain/units';
 
 import { findCurrency, MINOR_UNIT } from '../cells/currency';
 import { isFreeLabel } from '../cells/keywords';
@@ -25,6 +26,7 @@ const FIELD_DIMENSIONS = {
   temperature: 'temperature',
 } as const;
 
+const MAX_TYPICAL_KWH = 120;
 const PENCE = /^p(?:ence)?$/i;
 
 export type NumberField = keyof typeof FIELD_DIMENSIONS;
@@ -54,6 +56,13 @@ function hasFractionalLevels({ rows, mapping: { columns } }: Table): boolean {
   const cells = [...(columns.startPct ?? []), ...(columns.endPct ?? [])].flatMap((index) => sampleColumn(rows, index));
   const levels = cells.flatMap((cell) => parseNumberCell(cell)?.values['.'] ?? []);
   return levels.every((level) => level <= 1) && !levels.every(Number.isInteger);
+}
+
+/** True for a guessed energy column whose typical value is too high to be in kWh. */
+function holdsWattHours({ rows, source }: Table, index: number): boolean {
+  const numbers = sampleColumn(rows, index).flatMap((cell) => parseNumberCell(cell) ?? []);
+  const median = getMedian(numbers.map(({ values }) => Math.min(values['.'], values[','])));
+  return !source && median !== null && median > MAX_TYPICAL_KWH;
 }
 
 /** True for a guessed table that writes spending as negative amounts, as a bank statement does. */
@@ -91,7 +100,8 @@ export function createMeasureReader(context: TableContext, field: NumberField, i
     if (linearDimension === 'percent') return hasFractionalLevels(table) ? 100 : 1;
     const factor = table.source?.layout.factors?.[field] ?? findHeaderFactor(linearDimension, headerWords);
     if (factor !== undefined) return factor;
-    if (linearDimension !== 'distance') return linearDimension === 'energy' ? 1 : NaN;
+    if (linearDimension === 'energy') return holdsWattHours(table, index) ? 1 / WH_PER_KWH : 1;
+    if (linearDimension !== 'distance') return NaN;
     const unit = findStatedDistanceUnit(sheetTables) ?? defaults.distanceUnit;
     return unit && KM_PER_UNIT[unit];
   }

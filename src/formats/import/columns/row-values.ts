@@ -54,12 +54,13 @@ export function createValuesReader(context: TableContext): (row: Row) => RowValu
   const energyWords = source?.layout.factors?.energy === undefined ? (getHeader(table, 'energy')?.words ?? '') : '';
   const isVolumeUnit = memoize((unit: string) => FUEL_VOLUME_UNIT.test(extractWords(unit) || energyWords));
 
-  /** A later column of `field` replaces a blank or a zero in an earlier one. */
+  /** Adds the parts of a guessed field. A declared format's later column only replaces a blank or a zero. */
   function readNumber(row: Row, field: NumberField): number | null {
     let value: number | null = null;
     for (const { index, read } of getColumns(field)) {
       const cell = row.cells[index] ?? '';
-      if (!value && !isBlank(cell)) value = read(cell);
+      if (isBlank(cell)) continue;
+      value = source ? value || read(cell) : (value ?? 0) + read(cell);
     }
     return value;
   }

@@ -6,15 +6,17 @@ import { findMajorityMark, parseNumberCell } from '../cells/number';
 import { extractWords } from '../cells/text';
 import type { ColumnIndexes, Field, Mapping, TableKind } from '../fields';
 import { guessColumns } from './guess-columns';
+import { includeParts } from './guess-parts';
 import { CONSUMPTION_RULE, FUEL_QUANTITY_RULE, GUESS_RULES } from './guess-rules';
 import { sampleColumn, type Grid } from './table';
 
 const CHARGING_WORDS = /(?<!of )charg|\blade(?!stand|zustand)|geladen|added/;
-const RIDING_WORDS = /\bused\b|consum|verbrauch|start odo/;
+const RIDING_WORDS = /\bused\b|consum|verbrauch|start odo|destination|\bziel\b|journey/;
 const SERVICE_WORDS = /service|\bwork|\bjob\b|maint|repair|wartung|werkstatt|arbeit/;
 const TOTAL_DISTANCE_WORDS = /^(?:(?:total|gesamt) )?(?:kms?|kilomet\w+|mi|miles)(?: (?:total\w*|gesamt))?$/;
 /** Fewer distances than this are too often in order by chance. */
 const MIN_MONOTONIC_COUNT = 5;
+const MIN_SPREAD_COUNT = 3;
 const MARK_SAMPLE_ROW_COUNT = 50;
 
 function sampleNumbers({ rows }: Grid, indexes: number[] = []): number[] {
@@ -84,16 +86,23 @@ function guessKind(grid: Grid, columns: ColumnIndexes, title: string): TableKind
   return (columns.odometer ?? columns.endPct) ? 'readings' : null;
 }
 
-/** True for a column named `Price` whose values are far too low to be the totals of the charges beside it. */
+/** The ratio of the highest to the lowest positive value of `field`. NaN when there are too few to tell. */
+function getValueSpread(grid: Grid, columns: ColumnIndexes, field: Field): number {
+  const values = sampleNumbers(grid, columns[field]).filter((value) => value > 0);
+  return values.length < MIN_SPREAD_COUNT ? NaN : Math.max(...values) / Math.min(...values);
+}
+
+/** True for a column named `Price` that is far too low to hold the totals, or that does not follow the energy. */
 function isCostUnitPrice(grid: Grid, columns: ColumnIndexes): boolean {
   const isNamedPrice = getHeaderWords(grid, columns.cost).startsWith('pr');
   const isTooLow = getMedianValue(grid, columns, 'cost') < 1 && getMedianValue(grid, columns, 'energy') > 10;
-  return isNamedPrice && isTooLow && !columns.price;
+  const isConstant = getValueSpread(grid, columns, 'cost') < 1.2 && getValueSpread(grid, columns, 'energy') > 2;
+  return isNamedPrice && (isTooLow || isConstant) && !columns.price;
 }
 
 /** The best guess from the headers and values of `grid`, and the `title` of its worksheet or section. */
 export function guessMapping(grid: Grid, title: string): Mapping {
-  const namedColumns = resolveDistanceColumn(grid, guessColumns(grid, GUESS_RULES));
+  const namedColumns = includeParts(grid.headers, resolveDistanceColumn(grid, guessColumns(grid, GUESS_RULES)));
   const columns = namedColumns.fuel ? guessColumns(grid, [FUEL_QUANTITY_RULE], namedColumns) : namedColumns;
   const kind = guessKind(grid, columns, title);
   if (kind === 'charges' && isCostUnitPrice(grid, columns)) {

@@ -28,7 +28,7 @@ const DURATION =
 const LEVEL = /\bsoc\b|\bbat|akku|\baccu\b|lade(?:zu)?stand|\blevel\b|state of charge/;
 const LEVEL_OR_PERCENT = new RegExp(`${LEVEL.source}|\\bpct\\b|percent|prozent|\\bcharge$`);
 const NOT_LEVEL = /\bk?wh\b|\b12 v\b|volt|temp|health|\bsoh\b|capacity|gained|added|used|money/;
-const ODOMETER = /\bodo|mileage|(?:km|kilometer|tacho|teller) ?stand|\btacho|kilometra|compteur|matarstallning/;
+const ODOMETER = /\bodo|mileage|(?:km|kilometer|tacho|teller) ?stand|\btacho|(?:k|qu)ilometra|compteur|matarstallning/;
 const DISTANCE = /dist|strecke|entfernung|afstand|stracka|gefahren|driven|ridden|\btrip\b|\blength\b/;
 const DISTANCE_UNIT = /\b(?:kms?|kilomet(?:er|re)s?|mi|miles?|meilen)\b/;
 const NOT_DISTANCE =
@@ -36,10 +36,10 @@ const NOT_DISTANCE =
 const ENERGY = /\bk?wh\b|energ/;
 const RATE = /\b(?:per|pro|je|par|por)\b|\brate\b|tarif|\bunit (?:price|cost)|\b100\b/;
 const MONEY =
-  /cost|price|preis|kost|prix|prijs|\bpris|precio|prezzo|cout|paid|bezahlt|spent|betrag|bedrag|montant|importe|money/;
+  /cost|price|preis|kost|prix|prijs|\bpris|precio|prezzo|cout|custo\b|koszt|\bcena\b|hinta|paid|bezahlt|spent|betrag|bedrag|montant|importe|money/;
 const NOT_ENERGY =
   /meter|z(?:a|ae)hler|compteur|capacity|kapazitat|average|\bavg\b|efficien|anteil|entlad|\bseit\b|regen|\b(?:km|mi)\b/;
-const PARTIAL = /night|\bday\b|peak|solar|\bpv\b|\bakku\b|grid|\bnetz\b|green|loss|verlust|start|\bend\b/;
+const PARTIAL = /night|\bday\b|peak|home|public|solar|\bpv\b|\bakku\b|grid|\bnetz\b|green|loss|verlust|start|\bend\b/;
 const NOT_COST =
   /reference|sav(?:ed|ing)|erspar|\bexcl?\b|\bnet(?:to)?\b|^(?:vat|tax|mwst)\b|petrol|cumul|running|balance/;
 const TOTAL = /tota+l|gesamt|\bsumme?\b|\bincl?\b|gross|brutto/;
@@ -92,7 +92,7 @@ export const GUESS_RULES: readonly GuessRule[] = [
   {
     field: 'cost',
     types: NUMBER,
-    required: [/amount|^(?:tota+le?|sum(?:m[ae])?|gesamt|gross|brutto)$|\bfees?\b|^expense/],
+    required: [/amount|^(?:tota+le?|sum(?:m[ae])?|gesamt|gross|brutto)$|\bfees?\b|^expense|^debit$/],
     excluded: [ENERGY, NOT_COST],
   },
   { field: 'cost', types: NUMBER, required: [MONEY], excluded: [RATE, NOT_COST] },

@@ -11,6 +11,7 @@ import type { Grid } from './table';
 export const MAX_TITLE_ROW_COUNT = 50;
 
 const DATE_NAME = /^(?:dat[ae]|datum|fecha)$/i;
+const START_OR_END = /^(?:start|end|before|after|from|to|anfang|beginn|ende|vorher|nachher|von|bis)$/i;
 
 export interface Section {
   /** Folded, and without its `#` signs. It is '' for the rows before the first title. */
@@ -71,24 +72,35 @@ function isUnitName(cell: Cell): boolean {
   );
 }
 
-function isUnitRow(row: Row): boolean {
+function isSubheaderRow(row: Row): boolean {
   const filledCells = row.cells.filter((cell) => !isBlank(cell));
   const hasNumber = filledCells.some((cell) => /^\W*\d/.test(String(cell)));
-  return !hasNumber && isLabelRow(row) && filledCells.filter(isUnitName).length * 2 >= filledCells.length;
+  const qualifiers = filledCells.filter((cell) => isUnitName(cell) || START_OR_END.test(String(cell)));
+  return !hasNumber && isLabelRow(row) && qualifiers.length * 2 >= filledCells.length;
 }
 
-/** Takes `rows[headerIndex]` as the header, with a row of units below it if there is one. Drops repeats of the header. */
+/** A merged cell has its text in the first of its columns. */
+function getMergedCell(cells: readonly Cell[], index: number): Cell {
+  return (
+    cells
+      .slice(0, index + 1)
+      .filter((cell) => cell !== '')
+      .at(-1) ?? ''
+  );
+}
+
+/** Takes `rows[headerIndex]` as the header, with any row of units or of `Start` and `End` below it. Drops its repeats. */
 export function createGrid(rows: readonly Row[], headerIndex: number): Grid {
   const names = rows[headerIndex]?.cells ?? [];
   const nextRow = rows[headerIndex + 1];
-  const units = nextRow && isUnitRow(nextRow) ? nextRow.cells : null;
+  const qualifiers = nextRow && isSubheaderRow(nextRow) ? nextRow.cells : null;
   return {
     headers: names.map((name, index) => {
-      const unit = units?.[index] ?? '';
-      return parseHeader(isBlank(unit) ? name : `${name} (${unit})`);
+      const qualifier = qualifiers?.[index] ?? '';
+      return parseHeader(isBlank(qualifier) ? name : `${getMergedCell(names, index)} (${qualifier})`);
     }),
     rows: rows
-      .slice(headerIndex + (units ? 2 : 1))
+      .slice(headerIndex + (qualifiers ? 2 : 1))
       .filter(({ cells }) => cells.some((cell, index) => cell !== names[index])),
   };
 }
