@@ -1,17 +1,12 @@
-import { readdirSync } from 'node:fs';
-
+import { listRoutePaths } from '../support/route-paths';
 import { findAxeViolations } from './support/axe';
+import { overwriteDatabaseFile } from './support/database-file';
 import { expect, test } from './support/fixtures';
 import { tourEveryRoute } from './support/route-tour';
 
 const MIN_TOUCH_SIZE = 44;
 
 test.use({ viewport: { width: 320, height: 640 } });
-
-function listRoutePaths() {
-  const files = readdirSync('src/app', { recursive: true }).filter((file) => /(?<!_layout)\.tsx$/.test(file));
-  return new Set(files.map((file) => `/${file.replace(/^\(\w+\).|(index)?\.tsx$/g, '')}`));
-}
 
 /** The controls that are too small for a thumb, or reach past the side of the screen. */
 function findUnreachableControls(page) {
@@ -37,7 +32,7 @@ test('every route is accessible on a small phone, in both themes', async ({ app,
     violations.push(...(await findAxeViolations(page)), ...(await findUnreachableControls(page)));
   });
   expect(violations).toEqual([]);
-  expect(visitedPaths).toEqual(listRoutePaths());
+  expect([...visitedPaths].sort()).toEqual(listRoutePaths());
 });
 
 test('the empty states are accessible', async ({ app, page }) => {
@@ -55,5 +50,13 @@ test('a form announces its errors, and focuses the first invalid field', async (
   await app.tapButton('Save');
   await expect(page.getByRole('alert')).toHaveText('Fill this in');
   await expect(app.getField('Battery capacity')).toBeFocused();
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('the recovery screen is accessible', async ({ app, page }) => {
+  await app.startFresh();
+  await overwriteDatabaseFile(page, 0, [255]);
+  await page.goto('/');
+  await expect(app.getScreen()).toContainText('damaged');
   expect(await findAxeViolations(page)).toEqual([]);
 });

@@ -3,8 +3,14 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { readVehicles } from '@/logbook/vehicles/read-vehicles';
+
+import { loadSampleGarage } from '../../dev/sample/load-sample-garage';
 import { logRide, readRows, VEHICLE_ID } from '../support/logbook';
+import { listRoutePaths } from '../support/route-paths';
 import { fillFields, flushUpdates, pressControl, renderApp, seedEbike } from './support/render-app';
+
+const FAILURE_TEXT = /Something went wrong|could not be (loaded|drawn)/;
 
 async function seedRide(logbook) {
   await seedEbike(logbook);
@@ -95,4 +101,22 @@ test('a failed report export can be retried', async () => {
   expect(ports.files.sharePdf).toHaveBeenLastCalledWith(
     expect.objectContaining({ paperSize: 'a4', html: expect.stringContaining('20.0 km') }),
   );
+});
+
+test('every route renders the sample garage without a failure', async () => {
+  const { logbook } = await renderApp({ seedLogbook: loadSampleGarage });
+  const car = (await readVehicles(logbook)).find((vehicle) => vehicle.type === 'car');
+  const [recurrence] = await readRows(logbook, 'recurrences');
+  const specialParams = { '/recurrence': { id: recurrence.id }, '/location': { index: '0' } };
+
+  for (const pathname of listRoutePaths().filter((routePath) => routePath !== '/onboarding')) {
+    act(() => router.replace({ pathname, params: specialParams[pathname] ?? { vehicleId: car.id } }));
+    await flushUpdates();
+    expect(screen).toHavePathname(pathname);
+    expect([
+      pathname,
+      screen.queryAllByText(FAILURE_TEXT).length,
+      screen.queryAllByLabelText('Loading').length,
+    ]).toEqual([pathname, 0, 0]);
+  }
 });
