@@ -21,3 +21,15 @@ export function getMedian(values: readonly number[]): number | null {
   const upper = sorted[Math.floor(sorted.length / 2)];
   return lower === undefined || upper === undefined ? null : (lower + upper) / 2;
 }
+
+/** Index of the first item of `sortedValues` above `value`. */
+export function findUpperBound(sortedValues: readonly number[], value: number): number {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((sortedValues[middle] ?? Infinity) <= value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

@@ -1,8 +1,9 @@
 import { convertFromEpochDay, convertToEpochDay, type DateRange, type LocalDate } from '../calendar';
-import { compareKm, KM_PER_UNIT } from '../units';
+import { groupBy } from '../collections';
+import { compareKm } from '../units';
 import type { OdometerStep } from './event';
+import { dropOutliers, ODOMETER_RESOLUTION_KM, type OdometerPoint } from './outliers';
 import { dropSupersededSteps } from './state';
-import { findLongestNonDecreasing } from './subsequence';
 
 /** A rise between two odometer values that rides do not explain. */
 export interface UnloggedGap extends DateRange {
@@ -15,15 +16,19 @@ export interface OdometerTrace {
   outlierIds: Set<string>;
 }
 
-interface OdometerPoint {
-  step: OdometerStep;
-  odometerKm: number;
-  /** `odometerKm` less all ride distance so far. It rises only through unlogged distance. */
-  offsetKm: number;
+function isOnRide({ kind, startOdometerKm, odometerKm }: OdometerStep, ride: OdometerStep): boolean {
+  if (odometerKm === null || startOdometerKm !== null || kind === 'correction') return false;
+  return compareKm(odometerKm, ride.startOdometerKm ?? Infinity) > 0 && compareKm(odometerKm, ride.odometerKm ?? 0) < 0;
 }
 
-// An odometer that shows whole units lags the ride distances by up to one unit, and then catches up.
-const ODOMETER_RESOLUTION_KM = KM_PER_UNIT.mi;
+/** A charge, job or reading made partway through a ride is neither before nor after it, and adds no distance. */
+function dropStopsOnRides(steps: readonly OdometerStep[]): OdometerStep[] {
+  const ridesByDate = groupBy(
+    steps.filter((step) => step.kind === 'ride'),
+    (ride) => ride.localDate,
+  );
+  return steps.filter((step) => !ridesByDate.get(step.localDate)?.some((ride) => isOnRide(step, ride)));
+}
 
 /** Splits at each correction, because values on its two sides are not comparable. */
 function buildSegments(steps: readonly OdometerStep[]): OdometerPoint[][] {
@@ -58,25 +63,24 @@ function findGaps([first, ...points]: readonly OdometerPoint[]): UnloggedGap[] {
   return gaps;
 }
 
-/** A correction that lands inside the latest gap shows that the gap was overstated by `reductionKm`. */
-function reduceLatestGap(gaps: UnloggedGap[], reductionKm: number): void {
-  const gap = gaps.at(-1);
-  if (gap && reductionKm > 0 && compareKm(gap.distanceKm, reductionKm) >= 0) {
-    gap.distanceKm = Math.max(0, gap.distanceKm - reductionKm);
-  }
+/** A correction that lowers the odometer by `reductionKm` shows that the latest gap of that size was overstated. */
+function reduceOverstatedGap(gaps: UnloggedGap[], reductionKm: number): void {
+  if (reductionKm <= 0) return;
+  const gap = gaps.filter(({ distanceKm }) => distanceKm >= reductionKm - ODOMETER_RESOLUTION_KM).at(-1);
+  if (gap) gap.distanceKm = Math.max(0, gap.distanceKm - reductionKm);
 }
 
 export function traceOdometer(sortedSteps: readonly OdometerStep[]): OdometerTrace {
   const outlierIds = new Set<string>();
   let gaps: UnloggedGap[] = [];
   let previousPoint: OdometerPoint | undefined;
-  for (const segment of buildSegments(dropSupersededSteps(sortedSteps))) {
-    const consistentPoints = findLongestNonDecreasing(segment, (point) => Math.round(point.odometerKm * 1000));
+  for (const segment of buildSegments(dropStopsOnRides(dropSupersededSteps(sortedSteps)))) {
+    const consistentPoints = dropOutliers(segment);
     const consistentSet = new Set(consistentPoints);
     for (const point of segment) if (!consistentSet.has(point)) outlierIds.add(point.step.id);
 
     const [firstPoint] = consistentPoints;
-    if (previousPoint && firstPoint) reduceLatestGap(gaps, previousPoint.offsetKm - firstPoint.offsetKm);
+    if (previousPoint && firstPoint) reduceOverstatedGap(gaps, previousPoint.offsetKm - firstPoint.offsetKm);
     gaps = gaps.concat(findGaps(consistentPoints));
     previousPoint = consistentPoints.at(-1);
   }

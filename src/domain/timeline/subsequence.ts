@@ -1,3 +1,5 @@
+import { findUpperBound } from '../collections';
+
 /**
  * Returns a longest non-decreasing subsequence of `items`, in O(n log n).
  * Among equally long ones it takes the narrowest: 1000, 1200 from both 1000, 11000, 1200 and 1000, 110, 1200.
@@ -22,16 +24,4 @@ export function findLongestNonDecreasing<Item>(items: readonly Item[], getValue:
     limit = getValue(item);
   }
   return subsequence.reverse();
-}
-
-/** Index of the first item of `sortedValues` above `value`. */
-function findUpperBound(sortedValues: readonly number[], value: number): number {
-  let low = 0;
-  let high = sortedValues.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((sortedValues[middle] ?? Infinity) <= value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
