@@ -76,6 +76,24 @@ describe('battery health and replacement', () => {
   });
 });
 
+describe.each([
+  ['a day apart', undefined],
+  ['on one day', '2026-06-15'],
+])('rides %s', (_, date) => {
+  const WORN_SCOOTER = { type: 'scooter', capacityKwh: 3, healthPct: 80 };
+
+  describe.each([null, 45, 120])('with a rated range of %p', (ratedRangeKm) => {
+    test.each([
+      [50, 2, {}, repeatItem(10, { ...COMMUTE, terrain: 'hilly', mode: 'sport', date })],
+      [50, 2, {}, repeatItem(10, { ...COMMUTE, terrain: 'flat', mode: 'eco', date })],
+      [80, 3, WORN_SCOOTER, repeatItem(10, { distanceKm: 40, startPct: 100, endPct: 50, date })],
+      [19, 3, { type: 'scooter' }, repeatItem(5, { distanceKm: 6.3, startPct: 100, endPct: 67, date })],
+    ])('give %d km ± %d (case %#)', (expectedKm, toleranceKm, vehicle, rides) => {
+      expectWithin(getFullRangeKm(buildModel({ ...vehicle, ratedRangeKm, rides })), expectedKm, toleranceKm);
+    });
+  });
+});
+
 describe('imperfect logs', () => {
   test('five rides overrule an optimistic rated range', () => {
     const rides = repeatItem(5, { distanceKm: 6.3, startPct: 100, endPct: 67 });

@@ -44,3 +44,22 @@ test.each([
   const model = buildSimulatedModel(simulateLog(1, { ...TWO_YEARS, seasonOffsetDays }), today);
   expect(model.usualConditions.temperatureBand).toBe(band);
 });
+
+test.each([
+  ['on one day', 20],
+  ['a day apart', 1],
+  ['a week apart', 1 / 7],
+])('one mistyped distance among twenty scattered rides %s moves the estimate by under 10%%', (_, ridesPerDay) => {
+  const changes = SEEDS.slice(0, 3).flatMap((seed) => {
+    const log = simulateLog(seed, { rideCount: 20, ridesPerDay });
+    const estimateKm = (rides) => getFullRangeKm(buildSimulatedModel({ ...log, rides }, log.today));
+    const expectedKm = estimateKm(log.rides);
+    return [0.4, 1.5, 2, 3].flatMap((factor) =>
+      log.rides.map((ride, index) => {
+        const mistypedRides = log.rides.with(index, { ...ride, distanceKm: ride.distanceKm * factor });
+        return Math.abs(estimateKm(mistypedRides) / expectedKm - 1);
+      }),
+    );
+  });
+  expect(Math.max(...changes)).toBeLessThan(0.1);
+});

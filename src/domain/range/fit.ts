@@ -2,7 +2,7 @@ import { getRatedWhPerKm, type Vehicle, type VehicleType } from '../vehicle';
 import { getHealthAdjustedWh, getVariance, type Uncertainty } from './estimate';
 import type { Conditions } from './factors';
 import { addScaledVector, applyObservation, projectState, type FilterState, type Gaussian } from './kalman-filter';
-import { getMedianPctPerKm, removeMistypedRuns, type Run } from './runs';
+import { getMedianPctPerKm, isSparseAt, removeMistypedRuns, type Run } from './runs';
 import { addLevelVariance, advanceDays, createPriorState, getFeatures } from './terms';
 
 export interface Fit {
@@ -30,6 +30,10 @@ const NOISE_PRIOR_RUN_COUNT = 6;
 const OUTLIER_Z_SCORE = 2.2;
 /** Beyond this many, it decreases. */
 const GROSS_ERROR_Z_SCORE = 3.5;
+/** In a sparse log no neighbouring run offsets a mistyped one, so one run moves the prediction by at most this. */
+const MAX_SPARSE_UPDATE = 0.04;
+/** A prediction less certain than this, as after a new battery or in a new mode, has no such limit. */
+const MAX_SETTLED_DEVIATION = 0.15;
 const LINEARISATION_COUNT = 3;
 
 /** The noise of rides, and of reading the gauge `readingCount` times. A rounding error has variance step² / 12. */
@@ -87,6 +91,13 @@ function lineariseRun(run: Run, prediction: Gaussian, noiseScale: number): Gauss
   return observation;
 }
 
+/** Widens `observation` until it moves a settled `prediction` by at most `MAX_SPARSE_UPDATE`. */
+function limitUpdate(observation: Gaussian, prediction: Gaussian): Gaussian {
+  if (prediction.variance > MAX_SETTLED_DEVIATION ** 2) return observation;
+  const minVariance = prediction.variance * (Math.abs(observation.mean - prediction.mean) / MAX_SPARSE_UPDATE - 1);
+  return { mean: observation.mean, variance: Math.max(observation.variance, minVariance) };
+}
+
 /** Filters `runs`, oldest first, and advances the state to `epochDay`. Returns null when no run used any battery. */
 export function fitRuns(vehicle: Vehicle, runs: readonly Run[], usual: Conditions, epochDay: number): Fit | null {
   const medianPctPerKm = getMedianPctPerKm(runs);
@@ -103,11 +114,16 @@ export function fitRuns(vehicle: Vehicle, runs: readonly Run[], usual: Condition
     position = next;
   }
 
-  removeMistypedRuns(runs, medianPctPerKm).forEach((run, index) => {
+  const keptRuns = removeMistypedRuns(runs, medianPctPerKm);
+  keptRuns.forEach((run, index) => {
     advanceState(run.last);
     const prediction = projectState(state, getRunFeatures(run, usual));
     const observation = lineariseRun(run, prediction, noiseScale);
-    applyObservation(state, prediction, observation);
+    applyObservation(
+      state,
+      prediction,
+      isSparseAt(keptRuns, index) ? limitUpdate(observation, prediction) : observation,
+    );
     // A running mean: the squared z-scores average 1 when noiseScale is right.
     const cappedSquaredZScore = Math.min(observation.squaredZScore, OUTLIER_Z_SCORE ** 2);
     noiseScale *= 1 + (cappedSquaredZScore - 1) / (NOISE_PRIOR_RUN_COUNT + index + 1);

@@ -13,8 +13,11 @@ export interface Run {
 /** A run is complete once it has used this many steps of the gauge. */
 const RUN_STEP_COUNT = 4;
 const MAX_RATIO_TO_MEDIAN = 3;
-/** Stricter, because the filter has nothing to compare its first run with, and cannot damp it. */
-const MAX_FIRST_RATIO_TO_MEDIAN = 1.6;
+const EARLY_RUN_COUNT = 3;
+/** Stricter, because the filter has little to compare its first runs with, and cannot damp them. */
+const MAX_EARLY_RATIO_TO_MEDIAN = 1.5;
+const SPARSE_RUN_COUNT = 10;
+const SPARSE_DAY_COUNT = 30;
 
 function canExtendRun({ last, usedPct }: Run, sample: Sample): boolean {
   return usedPct < RUN_STEP_COUNT * last.stepPct && sample.startPct === last.endPct && sample.stepPct === last.stepPct;
@@ -45,8 +48,14 @@ export function getMedianPctPerKm(runs: readonly Run[]): number | null {
 /** Omits the runs that are far from the median even after allowing for one step of the gauge. */
 export function removeMistypedRuns(runs: readonly Run[], medianPctPerKm: number): Run[] {
   return runs.filter(({ first: { stepPct }, distanceKm, usedPct }, index) => {
-    const maxRatio = index === 0 ? MAX_FIRST_RATIO_TO_MEDIAN : MAX_RATIO_TO_MEDIAN;
+    const maxRatio = index < EARLY_RUN_COUNT ? MAX_EARLY_RATIO_TO_MEDIAN : MAX_RATIO_TO_MEDIAN;
     const expectedPct = medianPctPerKm * distanceKm;
     return usedPct - stepPct <= expectedPct * maxRatio && usedPct + stepPct >= expectedPct / maxRatio;
   });
+}
+
+/** True when the `SPARSE_RUN_COUNT` runs before `runs[index]` exist, and span `SPARSE_DAY_COUNT` days or more. */
+export function isSparseAt(runs: readonly Run[], index: number): boolean {
+  const [earlier, run] = [runs[index - SPARSE_RUN_COUNT], runs[index]];
+  return earlier !== undefined && run !== undefined && run.last.epochDay - earlier.last.epochDay >= SPARSE_DAY_COUNT;
 }
