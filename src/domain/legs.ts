@@ -20,6 +20,11 @@ export interface BatteryLeg extends Leg {
   dropPct: number;
 }
 
+export interface Legs {
+  levels: BatteryLeg[];
+  plug: Leg[];
+}
+
 interface ChargeInterval {
   first: Charge;
   last: Charge;
@@ -88,13 +93,8 @@ function getMinPlausibleWhPerKm(vehicle: Vehicle, legs: readonly Leg[]): number 
   return Math.max(MIN_WH_PER_KM[vehicle.type], (usualWhPerKm ?? 0) * MIN_SHARE_OF_USUAL);
 }
 
-/** Omits the legs that must hide a missed charge, and those that span an odometer correction. */
-export function findBatteryLegs(
-  vehicle: Vehicle,
-  charges: readonly Charge[],
-  correctionInstants: readonly Instant[],
-): BatteryLeg[] {
-  const intervals = splitAtCorrections(charges, correctionInstants).flatMap(findIntervals);
+/** Omits the legs that must hide a missed charge. */
+function findBatteryLegs(vehicle: Vehicle, intervals: readonly ChargeInterval[]): BatteryLeg[] {
   const legs = intervals.flatMap((interval): BatteryLeg[] => {
     const dropPct = sumLevelDrops(interval);
     const startPct = interval.first.endPct;
@@ -110,12 +110,7 @@ export function findBatteryLegs(
  * so a leg is omitted only when a full battery per charge could not have covered it.
  * An interval whose levels are known is left to `findBatteryLegs`.
  */
-export function findPlugLegs(
-  vehicle: Vehicle,
-  charges: readonly Charge[],
-  correctionInstants: readonly Instant[],
-): Leg[] {
-  const intervals = splitAtCorrections(charges, correctionInstants).flatMap(findIntervals);
+function findPlugLegs(vehicle: Vehicle, intervals: readonly ChargeInterval[]): Leg[] {
   const legs = intervals
     .filter((interval) => !hasAllLevels(interval))
     .map((interval) => ({
@@ -127,4 +122,10 @@ export function findPlugLegs(
     }));
   const minWhPerKm = getMinPlausibleWhPerKm(vehicle, legs);
   return legs.filter((leg) => leg.distanceKm * minWhPerKm <= leg.availableWh);
+}
+
+/** No leg spans an odometer correction. */
+export function findLegs(vehicle: Vehicle, charges: readonly Charge[], correctionInstants: readonly Instant[]): Legs {
+  const intervals = splitAtCorrections(charges, correctionInstants).flatMap(findIntervals);
+  return { levels: findBatteryLegs(vehicle, intervals), plug: findPlugLegs(vehicle, intervals) };
 }

@@ -9,7 +9,7 @@ import {
 } from './calendar';
 
 const TRAILING_DAY_COUNTS = { days30: 30, days90: 90, days365: 365 };
-const ALL_DATES: DateRange = { from: '0000-01-01', to: '9999-12-31' };
+export const ALL_DATES: DateRange = { from: '0000-01-01', to: '9999-12-31' };
 const MONTH_COUNTS = { month: 1, year: 12 };
 
 export type CalendarUnit = keyof typeof MONTH_COUNTS;

@@ -54,6 +54,11 @@ type AggregateRow<Row, Group extends Column<Row>, Measures extends Record<string
 };
 
 export interface Reader {
+  /** Reads only `columns`, so that an index that holds them can answer alone. */
+  listRows<Name extends SourceName, Key extends Column<Sources[Name]>>(
+    source: Name,
+    query: ListQuery<Sources[Name]> & { columns: readonly Key[] },
+  ): Promise<Pick<Sources[Name], Key>[]>;
   listRows<Name extends SourceName>(source: Name, query?: ListQuery<Sources[Name]>): Promise<Sources[Name][]>;
   aggregateRows<
     Name extends SourceName,

@@ -9,6 +9,8 @@ import type { Comparison, Filter, Reader, SourceName, Sources } from './reposito
 /** The order of every entry table's primary key, after `vehicleId`. `sortTimeline` refines it. */
 export const OLDEST_FIRST = { orderBy: ['localDate', 'at', 'sequence'] } as const;
 export const NEWEST_FIRST = { ...OLDEST_FIRST, isDescending: true } as const;
+/** The columns of `timeline` that the indexes of known odometers and levels cover. */
+export const INDEXED_EVENT_COLUMNS = ['localDate', 'at', 'sequence', 'kind'] as const;
 
 export function matchRange({ from, to }: DateRange): Comparison<LocalDate> {
   return { gte: from, lte: to };
@@ -28,6 +30,14 @@ export async function getRow<Name extends TableName>(reader: Reader, table: Name
   const row = await findRow(reader, table, id);
   if (!row) throw new LogbookError('notFound', `Table ${table} has no row with id ${id}`);
   return row;
+}
+
+export async function hasRows<Name extends SourceName>(
+  reader: Reader,
+  source: Name,
+  where?: Filter<Sources[Name]>,
+): Promise<boolean> {
+  return (await reader.listRows(source, { columns: ['id'], where, limit: 1 })).length > 0;
 }
 
 export async function countRows<Name extends SourceName>(

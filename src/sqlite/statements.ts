@@ -89,10 +89,13 @@ function buildCursorCondition<Row>({ orderBy = [], isDescending, after }: ListQu
   );
 }
 
-export function buildSelect<Row>(source: SourceName, query: ListQuery<Row>): Statement {
-  const { orderBy = [], isDescending, limit } = query;
+export function buildSelect<Row>(
+  source: SourceName,
+  query: ListQuery<Row> & { columns?: readonly string[] },
+): Statement {
+  const { columns = ['*'], orderBy = [], isDescending, limit } = query;
   const clauses = [
-    createFragment(`SELECT * FROM ${source}`),
+    createFragment(`SELECT ${columns.join(', ')} FROM ${source}`),
     buildWhere(query, buildCursorCondition(query)),
     buildColumnClause(
       'ORDER BY',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addDays } from '@/domain/calendar';
+import { addDays, countDaysBetween } from '@/domain/calendar';
 import { sumBy } from '@/domain/collections';
 import { traceOdometer } from '@/domain/timeline/odometer-trace';
 import { sortTimeline } from '@/domain/timeline/order';
@@ -66,6 +66,17 @@ const logArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 25, size
   });
 });
 
+/** As `logArbitrary`, spread over up to three times as many days, and with the time removed from some entries. */
+const untimedLogArbitrary = fc
+  .tuple(logArbitrary, fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 5 }))
+  .map(([entries, dayFactor, untimedInterval]) =>
+    entries.map((entry, index) => {
+      const [date, time] = entry.when.split(' ');
+      const spreadDate = addDays(RANGE.from, countDaysBetween(RANGE.from, date) * dayFactor);
+      return { ...entry, when: index % untimedInterval === 0 ? spreadDate : `${spreadDate} ${time}` };
+    }),
+  );
+
 async function createLog(entries) {
   const logbook = createTestLogbook({ now: '2026-03-23 12:00' });
   const vehicle = await addTestVehicle(logbook, { odometerKm: 1150 });
@@ -106,7 +117,7 @@ test('adding an entry and deleting it changes nothing', async () => {
 
 test('the state read from a few days equals the state derived from every event', async () => {
   await fc.assert(
-    fc.asyncProperty(logArbitrary, async (entries) => {
+    fc.asyncProperty(untimedLogArbitrary, async (entries) => {
       const { logbook } = await createLog(entries);
       expect(await readState(logbook)).toEqual(deriveVehicleState(sortTimeline(await readRows(logbook, 'timeline'))));
     }),

@@ -78,6 +78,34 @@ describe('a vehicle added on 1 May at 1,200 km and 100%', () => {
     expect(await readOdometerKm()).toBe(expectedKm);
   });
 
+  test('the latest record decides after a move to a time zone with an earlier date', async () => {
+    const moments = [
+      { at: Date.parse('2026-06-10T00:10+02:00'), localDate: '2026-06-10', localTime: '00:10' },
+      { at: Date.parse('2026-06-10T00:20+02:00'), localDate: '2026-06-10', localTime: '00:20' },
+      { at: Date.parse('2026-06-09T23:50+01:00'), localDate: '2026-06-09', localTime: '23:50' },
+    ];
+    for (const [index, moment] of moments.entries()) await logReading(logbook, { moment, batteryPct: 90 - index });
+    expect(await readBatteryPct()).toBe(88);
+  });
+
+  test('a record saved while the clock was ahead can still be edited', async () => {
+    const { id } = await logRide(logbook, { distanceKm: 5 });
+    logbook.setNow('2026-06-01 09:00');
+    await logRide(logbook, { id, distanceKm: 6 });
+    expect(await readOdometerKm()).toBe(1206);
+  });
+
+  test('undoing a deletion keeps a ride that was added since', async () => {
+    const undo = await deleteEntry(logbook, 'rides', (await logRide(logbook, { distanceKm: 5, endPct: 90 })).id);
+    await logRide(logbook, { distanceKm: 10, endPct: 70 });
+    await applyUndo(logbook, undo);
+    expect(await readState(logbook)).toMatchObject({ odometerKm: 1215, batteryPct: 70 });
+  });
+
+  test('a charge gets no start level from a full battery', async () => {
+    expect(getChargeStartPct(await readStateBefore())).toBeNull();
+  });
+
   test('an untouched date and time save the present instant', async () => {
     expect(await logRide(logbook, { distanceKm: 5 })).toMatchObject({
       at: logbook.getNow(),
@@ -194,6 +222,36 @@ describe('a vehicle added on 1 May at 1,200 km and 100%', () => {
       expect(await readRows(logbook, 'rides')).toEqual(ridesBefore);
     });
 
+    test('all move, however far apart they are', async () => {
+      const previous = await logMondayAndWednesday(200);
+      logbook.setNow('2029-01-01 12:00');
+      await logRide(logbook, { startOdometerKm: 1420, distanceKm: 20 });
+      await deleteEntry(logbook, 'rides', previous.id);
+      await acceptOffer({ previous, current: null });
+      expect(await readOdometerKm()).toBe(1240);
+    });
+
+    test('move up after a later ride is moved back between them', async () => {
+      await logMondayAndWednesday(20);
+      const previous = await logRide(logbook, { startOdometerKm: 1240, distanceKm: 15 });
+      const moved = { id: previous.id, when: '2026-06-09 08:00', startOdometerKm: 1220, distanceKm: 15 };
+      await acceptOffer({ previous, current: await logRide(logbook, moved) });
+      expect(await readOdometerKm()).toBe(1255);
+    });
+
+    test('move down after the ride before them is moved past them', async () => {
+      const previous = await logMondayAndWednesday(20);
+      const moved = { id: previous.id, when: '2026-06-11 08:00', startOdometerKm: 1240, distanceKm: 20 };
+      await acceptOffer({ previous, current: await logRide(logbook, moved) });
+      expect(await readOdometerKm()).toBe(1240);
+    });
+
+    test('get no offer when only the date of the ride changes', async () => {
+      const previous = await logMondayAndWednesday(20);
+      const moved = { id: previous.id, when: '2026-06-07 08:00', startOdometerKm: 1200, distanceKm: 20 };
+      expect(await readShiftOffer(logbook, { previous, current: await logRide(logbook, moved) })).toBeNull();
+    });
+
     test('get no offer when the inserted ride fills a gap', async () => {
       await logMondayAndWednesday(20, 1235);
       const current = await logRide(logbook, { when: '2026-06-09', startOdometerKm: 1220, distanceKm: 15 });
@@ -229,6 +287,13 @@ describe('a vehicle added today at 1,200 km and 100%', () => {
       endPct: 60,
     });
     expect(await readState(logbook)).toMatchObject({ odometerKm: 1220, batteryPct: 60 });
+  });
+
+  test('is offered a shift of the rides on both sides of an ignored opening reading', async () => {
+    await logRide(logbook, { when: '2026-06-14 08:00', startOdometerKm: 1200, distanceKm: 20 });
+    await logRide(logbook, { startOdometerKm: 1220, distanceKm: 20 });
+    const current = await logRide(logbook, { when: '2026-06-13 08:00', startOdometerKm: 1200, distanceKm: 15 });
+    expect(await readShiftOffer(logbook, { previous: null, current })).toMatchObject({ endOdometerKm: 1255 });
   });
 
   test('keeps its opening reading when only an outlier further back is higher', async () => {

@@ -1,8 +1,9 @@
 import { convertToEpochDay } from '../calendar';
 import type { Charge } from '../charge';
+import { findUpperBound } from '../collections';
 import type { RideConditions } from '../conditions';
 import { convertBarsToPct, convertPctToBars, getGaugeStepPct } from '../gauge';
-import { findBatteryLegs, findPlugLegs, type Leg } from '../legs';
+import { findLegs, type Leg } from '../legs';
 import type { Instant } from '../moment';
 import { UNKNOWN_RIDE_FACTS, type Ride } from '../ride';
 import { getUsableKwh, getUsableKwhAt, type Vehicle } from '../vehicle';
@@ -93,16 +94,9 @@ function collectRideSamples({ vehicle: storedVehicle, rides }: RangeHistory): Sa
   });
 }
 
-/** Binary search, because every leg is checked against every ride. Both bounds are inclusive. */
+/** Both bounds are inclusive. */
 function hasInstantBetween(sortedInstants: readonly Instant[], from: Instant, to: Instant): boolean {
-  let low = 0;
-  let high = sortedInstants.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((sortedInstants[middle] ?? Infinity) < from) low = middle + 1;
-    else high = middle;
-  }
-  return (sortedInstants[low] ?? Infinity) <= to;
+  return (sortedInstants[findUpperBound(sortedInstants, to) - 1] ?? -Infinity) >= from;
 }
 
 /** Omits a leg that contains one of `rideSamples`, so that no distance is counted twice. */
@@ -110,11 +104,12 @@ function collectLegSamples({ vehicle, charges, correctionInstants }: RangeHistor
   const rideInstants = rideSamples.map((sample) => sample.at).sort((left, right) => left - right);
   const hasNoRide = (leg: Leg): boolean => !hasInstantBetween(rideInstants, leg.startedAt, leg.at);
   const chargingEfficiency = 1 - vehicle.chargingLossPct / 100;
+  const legs = findLegs(vehicle, charges, correctionInstants);
   return [
-    ...findBatteryLegs(vehicle, charges, correctionInstants)
+    ...legs.levels
       .filter(hasNoRide)
       .map((leg) => createSample(leg, getUseFromLevels(vehicle, leg.at, leg.startPct, leg.startPct - leg.dropPct))),
-    ...findPlugLegs(vehicle, charges, correctionInstants)
+    ...legs.plug
       .filter((leg) => leg.distanceKm > 0 && hasNoRide(leg))
       .map((leg) => createSample(leg, getUseFromEnergy(vehicle, leg.energyWh * chargingEfficiency, PLUG_LEG_STEP_PCT))),
   ];

@@ -20,22 +20,30 @@ export function findDiscontinuity({ previous, current }: RideChange, startKm: nu
   return compareKm(shiftKm, 0) === 0 ? null : { anchorKm, shiftKm };
 }
 
+export interface EventChain {
+  events: TimelineEvent[];
+  /** False when the chain can continue in events that were not given. */
+  isComplete: boolean;
+}
+
 /**
  * The rides that ran on from `anchorKm` without a break, with any charge that repeats their odometer.
- * A reading ends the chain, because it states what the odometer showed.
+ * A reading ends the chain, because it states what the odometer showed. A superseded opening reading does not.
  */
-export function findChainedEvents(sortedLaterEvents: readonly TimelineEvent[], anchorKm: number): TimelineEvent[] {
-  const chain: TimelineEvent[] = [];
+export function findEventChain(sortedLaterEvents: readonly TimelineEvent[], anchorKm: number): EventChain {
+  const events: TimelineEvent[] = [];
   let expectedKm = anchorKm;
   for (const event of sortedLaterEvents) {
     if (event.odometerKm === null || event.kind === 'job') {
       expectedKm += event.distanceKm;
       continue;
     }
+    const differenceKm = compareKm(event.startOdometerKm ?? event.odometerKm, expectedKm);
+    if (event.kind === 'opening' && differenceKm < 0) continue;
     const isReading = event.kind !== 'ride' && event.kind !== 'charge';
-    if (isReading || compareKm(event.startOdometerKm ?? event.odometerKm, expectedKm) !== 0) break;
-    chain.push(event);
+    if (isReading || differenceKm !== 0) return { events, isComplete: true };
+    events.push(event);
     expectedKm = event.odometerKm;
   }
-  return chain;
+  return { events, isComplete: false };
 }

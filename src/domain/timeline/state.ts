@@ -62,9 +62,9 @@ export function getRideStartPct(state: VehicleState): number | null {
   return state.isBatteryStale ? null : state.batteryPct;
 }
 
-/** As `getRideStartPct`, but null after a charge: the vehicle was used in between, and that was not logged. */
+/** As `getRideStartPct`, but null after a charge or at 100%: the vehicle was used since, and that was not logged. */
 export function getChargeStartPct(state: VehicleState): number | null {
-  return state.batteryEvent?.kind === 'charge' ? null : getRideStartPct(state);
+  return state.batteryEvent?.kind === 'charge' || state.batteryPct === 100 ? null : getRideStartPct(state);
 }
 
 // Odometers are shown to a tenth of a unit, so a value copied from the screen can be this much lower.

@@ -1,14 +1,19 @@
+import { addDays } from '@/domain/calendar';
 import { chargeSchema } from '@/domain/charge';
+import { countDays } from '@/domain/period';
 import { rideSchema } from '@/domain/ride';
 import { createRideEvent, type TimelineEvent } from '@/domain/timeline/event';
-import { findChainedEvents, findDiscontinuity, type RideChange } from '@/domain/timeline/odometer-shift';
+import { findDiscontinuity, findEventChain, type RideChange } from '@/domain/timeline/odometer-shift';
 import { sortTimeline } from '@/domain/timeline/order';
 import { roundKm } from '@/domain/units';
 
 import type { Logbook } from '../logbook';
-import type { Reader } from '../repository';
+import type { Filter, Reader } from '../repository';
+import { hasRows, matchRange } from '../rows';
 import { loadVehicleState } from '../timeline/load-state';
 import type { Undo } from '../undo';
+
+const FIRST_READ_DAY_COUNT = 7;
 
 export interface ShiftOffer {
   shiftKm: number;
@@ -18,25 +23,53 @@ export interface ShiftOffer {
   endOdometerKm: number;
 }
 
-async function loadLaterEvents(reader: Reader, position: TimelineEvent): Promise<TimelineEvent[]> {
-  const { id, vehicleId, localDate } = position;
-  const events = await reader.listRows('timeline', {
-    where: { vehicleId, id: { not: id }, localDate: { gte: localDate } },
-  });
-  const sorted = sortTimeline([position, ...events]);
-  return sorted.slice(sorted.indexOf(position) + 1);
+/** Reads more days at each attempt, so that the cost follows the length of the chain and not that of the history. */
+async function loadChainedEvents(
+  reader: Reader,
+  where: Filter<TimelineEvent>,
+  position: TimelineEvent,
+  anchorKm: number,
+): Promise<TimelineEvent[]> {
+  let events = [position];
+  let range = { from: position.localDate, to: addDays(position.localDate, FIRST_READ_DAY_COUNT) };
+  for (;;) {
+    const rows = await reader.listRows('timeline', { where: { ...where, localDate: matchRange(range) } });
+    events = sortTimeline(events.concat(rows));
+    const chain = findEventChain(events.slice(events.indexOf(position) + 1), anchorKm);
+    if (chain.isComplete || !(await hasRows(reader, 'timeline', { ...where, localDate: { gt: range.to } }))) {
+      return chain.events;
+    }
+    range = { from: addDays(range.to, 1), to: addDays(range.to, 2 * countDays(range)) };
+  }
 }
 
-/** After `change` was stored, finds the later rides whose odometers ran on from the old value. */
-export function readShiftOffer(logbook: Logbook, change: RideChange): Promise<ShiftOffer | null> {
+/**
+ * A ride that was moved past other odometer values, and did not keep its own, is an insertion where it moved back to,
+ * or a removal where it moved on from. Returns null for any other change.
+ */
+async function findMove(reader: Reader, { previous, current }: RideChange): Promise<RideChange | null> {
+  if (!previous || !current || previous.at === current.at) return null;
+  if (current.startOdometerKm !== null && current.startOdometerKm === previous.startOdometerKm) return null;
+  const [before, after] = await Promise.all(
+    [previous, current].map((ride) => loadVehicleState(reader, ride.vehicleId, createRideEvent(ride))),
+  );
+  if (before?.odometerEvent?.id === after?.odometerEvent?.id) return null;
+  return current.at < previous.at ? { previous: null, current } : { previous, current: null };
+}
+
+/** After `storedChange` was stored, finds the later rides whose odometers ran on from the old value. */
+export function readShiftOffer(logbook: Logbook, storedChange: RideChange): Promise<ShiftOffer | null> {
   return logbook.runRead(async (reader) => {
+    const change = (await findMove(reader, storedChange)) ?? storedChange;
     const position = createRideEvent(change.previous ?? change.current);
     const startKm =
       position.startOdometerKm ?? (await loadVehicleState(reader, position.vehicleId, position)).odometerKm;
     const discontinuity = findDiscontinuity(change, startKm);
     if (!discontinuity) return null;
 
-    const chain = findChainedEvents(await loadLaterEvents(reader, position), discontinuity.anchorKm);
+    // After a removal no id is excluded: a ride that moved on is part of the chain that it left.
+    const where = { vehicleId: position.vehicleId, id: { not: change.current?.id } };
+    const chain = await loadChainedEvents(reader, where, position, discontinuity.anchorKm);
     const listIds = (kind: TimelineEvent['kind']): string[] =>
       chain.filter((event) => event.kind === kind).map((event) => event.id);
     const rideIds = listIds('ride');

@@ -1,12 +1,11 @@
 import { getTrailingRange, type LocalDate } from '@/domain/calendar';
 import { forecastTasks, getDailyKm, RECENT_USE_DAY_COUNT, type TaskForecast } from '@/domain/service/forecast';
-import type { Vehicle } from '@/domain/vehicle';
 
 import { getToday, type Logbook } from '../logbook';
 import type { Reader } from '../repository';
-import { getRow, OLDEST_FIRST } from '../rows';
+import { getRow, hasRows, OLDEST_FIRST } from '../rows';
+import { loadDistance } from '../timeline/load-distance';
 import { loadVehicleState } from '../timeline/load-state';
-import { loadUsage } from '../timeline/load-usage';
 import { loadTaskStatuses } from './load-task-statuses';
 
 export interface ServicePlan {
@@ -15,11 +14,11 @@ export interface ServicePlan {
   hasJobs: boolean;
 }
 
-async function loadDailyKm(reader: Reader, vehicle: Vehicle, today: LocalDate): Promise<number> {
+async function loadDailyKm(reader: Reader, vehicleId: string, today: LocalDate): Promise<number> {
   const recent = getTrailingRange(today, RECENT_USE_DAY_COUNT);
-  const [first] = await reader.listRows('timeline', { where: { vehicleId: vehicle.id }, ...OLDEST_FIRST, limit: 1 });
+  const [first] = await reader.listRows('timeline', { where: { vehicleId }, ...OLDEST_FIRST, limit: 1 });
   const range = first && first.localDate > recent.from ? { from: first.localDate, to: today } : recent;
-  return getDailyKm((await loadUsage(reader, vehicle, range)).distanceKm, range);
+  return getDailyKm((await loadDistance(reader, vehicleId, range)).distanceKm, range);
 }
 
 export function readServicePlan(logbook: Logbook, vehicleId: string): Promise<ServicePlan> {
@@ -28,8 +27,8 @@ export function readServicePlan(logbook: Logbook, vehicleId: string): Promise<Se
     const vehicle = await getRow(reader, 'vehicles', vehicleId);
     const { odometerKm } = await loadVehicleState(reader, vehicleId);
     const statuses = await loadTaskStatuses(reader, vehicle, { localDate: today, odometerKm });
-    const dailyKm = statuses.some((status) => status.distance) ? await loadDailyKm(reader, vehicle, today) : 0;
-    const jobs = await reader.listRows('jobs', { where: { vehicleId }, limit: 1 });
-    return { forecasts: forecastTasks(statuses, dailyKm, today), hasJobs: jobs.length > 0 };
+    const dailyKm = statuses.some((status) => status.distance) ? await loadDailyKm(reader, vehicleId, today) : 0;
+    const hasJobs = await hasRows(reader, 'jobs', { vehicleId });
+    return { forecasts: forecastTasks(statuses, dailyKm, today), hasJobs };
   });
 }

@@ -6,7 +6,7 @@ import { traceOdometer, type OdometerTrace } from '@/domain/timeline/odometer-tr
 import { sortTimeline } from '@/domain/timeline/order';
 
 import type { Reader } from '../repository';
-import { matchRange, NEWEST_FIRST, OLDEST_FIRST } from '../rows';
+import { hasRows, INDEXED_EVENT_COLUMNS, matchRange, NEWEST_FIRST, OLDEST_FIRST } from '../rows';
 import { loadRideDays, type RideDay } from './load-ride-days';
 
 /** How many odometer values on each side of a range are read, to judge the values inside it. */
@@ -15,11 +15,14 @@ const CONTEXT_EVENT_COUNT = 20;
 /** Widens `range` to include the odometer values around it: a gap or an outlier can cross its ends. */
 async function widenToOdometerContext(reader: Reader, vehicleId: string, range: DateRange): Promise<DateRange> {
   const where = { vehicleId, odometerKm: { not: null } };
-  const limit = CONTEXT_EVENT_COUNT;
-  const [earlier, later] = await Promise.all([
-    reader.listRows('timeline', { where: { ...where, localDate: { lt: range.from } }, ...NEWEST_FIRST, limit }),
-    reader.listRows('timeline', { where: { ...where, localDate: { gt: range.to } }, ...OLDEST_FIRST, limit }),
+  const query = { columns: INDEXED_EVENT_COLUMNS, limit: CONTEXT_EVENT_COUNT };
+  const [hasValueInside, earlier, later] = await Promise.all([
+    hasRows(reader, 'timeline', { ...where, localDate: matchRange(range) }),
+    reader.listRows('timeline', { where: { ...where, localDate: { lt: range.from } }, ...NEWEST_FIRST, ...query }),
+    reader.listRows('timeline', { where: { ...where, localDate: { gt: range.to } }, ...OLDEST_FIRST, ...query }),
   ]);
+  // No gap can reach a range that has no value inside it and none on one side.
+  if (!hasValueInside && (earlier.length === 0 || later.length === 0)) return range;
   return { from: earlier.at(-1)?.localDate ?? range.from, to: later.at(-1)?.localDate ?? range.to };
 }
 
@@ -40,7 +43,7 @@ export async function loadOdometerTrace(
   reader: Reader,
   vehicleId: string,
   range: DateRange,
-): Promise<OdometerTrace & { rideDays: RideDay[] }> {
+): Promise<OdometerTrace & { days: OdometerDay[]; rideDays: RideDay[] }> {
   const contextRange = await widenToOdometerContext(reader, vehicleId, range);
   const [rideDays, otherDays] = await Promise.all([
     loadRideDays(reader, vehicleId, contextRange),
@@ -61,5 +64,6 @@ export async function loadOdometerTrace(
       .map((day) => day.localDate)
       .filter((date) => trace.outlierIds.has(date) && !eventsByDate.has(date));
   } while (datesToExpand.length > 0);
-  return { ...trace, rideDays: rideDays.filter((day) => isInRange(day.localDate, range)) };
+  const isDayInRange = (day: OdometerDay): boolean => isInRange(day.localDate, range);
+  return { ...trace, days: days.filter(isDayInRange), rideDays: rideDays.filter(isDayInRange) };
 }

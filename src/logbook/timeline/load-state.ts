@@ -1,11 +1,13 @@
-import { addDays, type LocalDate } from '@/domain/calendar';
+import { addDays, type DateRange, type LocalDate } from '@/domain/calendar';
+import type { Entry } from '@/domain/entry';
 import { createLocalMoment } from '@/domain/moment';
+import { ALL_DATES } from '@/domain/period';
 import type { TimelineEvent } from '@/domain/timeline/event';
 import { sortTimeline, type TimelinePosition } from '@/domain/timeline/order';
 import { deriveVehicleState, type VehicleState } from '@/domain/timeline/state';
 
 import type { Filter, Reader } from '../repository';
-import { NEWEST_FIRST } from '../rows';
+import { INDEXED_EVENT_COLUMNS, matchRange, NEWEST_FIRST } from '../rows';
 
 /** The position of an entry that is being added or edited. Its stored version, if any, is ignored. */
 export type EntryPosition = TimelinePosition & { id: string };
@@ -14,56 +16,61 @@ const HAS_ODOMETER: Filter<TimelineEvent> = { odometerKm: { not: null }, kind: {
 const HAS_BATTERY: Filter<TimelineEvent> = { batteryPct: { not: null } };
 
 /** Two events, because the later one can be an opening reading that the earlier one supersedes. */
-function listLatestTwo(reader: Reader, where: Filter<TimelineEvent>): Promise<TimelineEvent[]> {
-  return reader.listRows('timeline', { where, ...NEWEST_FIRST, limit: 2 });
+function listLatestTwo(
+  reader: Reader,
+  where: Filter<TimelineEvent>,
+): Promise<Pick<TimelineEvent, 'localDate' | 'kind'>[]> {
+  return reader.listRows('timeline', { columns: INDEXED_EVENT_COLUMNS, where, ...NEWEST_FIRST, limit: 2 });
 }
 
 /** Finds the days that can decide the state, so that the cost does not depend on the length of the history. */
 async function findDecisiveDates(
   reader: Reader,
-  scope: Filter<TimelineEvent>,
+  scope: Filter<Entry>,
   beforeDate: LocalDate | undefined,
 ): Promise<{ dates: LocalDate[]; odometerDate: LocalDate | undefined }> {
   const earlier = { ...scope, localDate: { lt: beforeDate } };
-  const [odometerEvents, batteryEvents, usageEvents] = await Promise.all([
+  const [odometerEvents, batteryEvents, rides, charges] = await Promise.all([
     listLatestTwo(reader, { ...earlier, ...HAS_ODOMETER }),
     listLatestTwo(reader, { ...earlier, ...HAS_BATTERY }),
-    listLatestTwo(reader, { ...earlier, kind: { in: ['ride', 'charge'] } }),
+    reader.listRows('rides', { where: earlier, ...NEWEST_FIRST, limit: 1 }),
+    reader.listRows('charges', { where: earlier, ...NEWEST_FIRST, limit: 1 }),
   ]);
   const odometerDate = odometerEvents[1]?.localDate;
-  const jobs = await reader.listRows('timeline', {
-    where: { ...scope, kind: 'job', localDate: { gte: odometerDate, lt: beforeDate } },
+  const jobs = await reader.listRows('jobs', {
+    where: { ...scope, isOdometerReading: true, localDate: { gte: odometerDate, lt: beforeDate } },
   });
   const opening = batteryEvents.find((event) => event.kind === 'opening');
   const beforeOpening = opening
     ? await listLatestTwo(reader, { ...scope, odometerKm: { not: null }, localDate: { lt: opening.localDate } })
     : [];
-  const events = [...odometerEvents, ...batteryEvents, ...usageEvents, ...jobs, ...beforeOpening];
-  return { dates: events.map((event) => event.localDate), odometerDate };
+  const entries = [...odometerEvents, ...batteryEvents, ...rides, ...charges, ...jobs, ...beforeOpening];
+  // After a move to a time zone further west, a later instant can have the previous local date.
+  const previousDates = [...odometerEvents, ...batteryEvents].map((event) => addDays(event.localDate, -1));
+  return { dates: [...entries.map((entry) => entry.localDate), ...previousDates], odometerDate };
 }
 
-/** One event per day for the rides that have no odometer, which add to the last recorded value. */
+/** One event for all rides in `range` that have no odometer, because they add to the last recorded value. */
 async function summarizeUnmeteredRides(
   reader: Reader,
-  vehicleId: string,
-  where: Filter<Pick<TimelineEvent, 'id' | 'localDate'>>,
+  scope: Filter<Entry> & Pick<Entry, 'vehicleId'>,
+  range: DateRange,
 ): Promise<TimelineEvent[]> {
-  const days = await reader.aggregateRows('rides', {
-    where: { ...where, vehicleId, endOdometerKm: null },
-    groupBy: ['localDate'],
+  const [rides] = await reader.aggregateRows('rides', {
+    where: { ...scope, localDate: matchRange(range), endOdometerKm: null },
     measures: { distanceKm: ['sum', 'distanceKm'] },
   });
-  return days.map(({ localDate, distanceKm }) => ({
-    id: localDate,
-    vehicleId,
-    ...createLocalMoment(localDate, null),
-    sequence: 0,
-    kind: 'ride',
-    startOdometerKm: null,
-    odometerKm: null,
-    distanceKm,
-    batteryPct: null,
-  }));
+  if (!rides?.distanceKm) return [];
+  const entry = { id: range.from, vehicleId: scope.vehicleId, ...createLocalMoment(range.from, '12:00'), sequence: 0 };
+  return [{ ...entry, ...rides, kind: 'ride', startOdometerKm: null, odometerKm: null, batteryPct: null }];
+}
+
+/** The ranges of the days between `dates`, from `fromDate` on. */
+function findSkippedRanges(dates: readonly LocalDate[], fromDate: LocalDate = ALL_DATES.from): DateRange[] {
+  const sortedDates = dates.filter((date) => date >= fromDate).sort();
+  return sortedDates
+    .map((date, index) => ({ from: addDays(date, 1), to: addDays(sortedDates[index + 1] ?? date, -1) }))
+    .filter(({ from, to }) => from <= to);
 }
 
 /** The odometer and battery level just before `position`, or the current ones without it. */
@@ -72,21 +79,17 @@ export async function loadVehicleState(
   vehicleId: string,
   position?: EntryPosition,
 ): Promise<VehicleState> {
-  const id = position && { not: position.id };
+  const scope = { vehicleId, id: position && { not: position.id } };
   // Across time zones, an earlier instant can have the next local date.
   const nearbyDates = position ? [-1, 0, 1].map((offset) => addDays(position.localDate, offset)) : [];
   const [beforeDate] = nearbyDates;
-  const { dates, odometerDate } = await findDecisiveDates(reader, { vehicleId, id }, beforeDate);
-  const loadedDates = new Set([...dates, ...nearbyDates]);
-
-  const [events, summaries] = await Promise.all([
-    reader.listRows('timeline', { where: { vehicleId, id, localDate: { in: [...loadedDates] } } }),
-    summarizeUnmeteredRides(reader, vehicleId, {
-      id,
-      localDate: { gte: odometerDate ?? dates.sort()[0], lt: beforeDate },
-    }),
+  const { dates: decisiveDates, odometerDate } = await findDecisiveDates(reader, scope, beforeDate);
+  const dates = [...new Set([...decisiveDates, ...nearbyDates])];
+  const eventLists = await Promise.all([
+    reader.listRows('timeline', { where: { ...scope, localDate: { in: dates } } }),
+    ...findSkippedRanges(dates, odometerDate).map((range) => summarizeUnmeteredRides(reader, scope, range)),
   ]);
-  events.push(...summaries.filter((summary) => !loadedDates.has(summary.localDate)));
+  const events = eventLists.flat();
   if (!position) return deriveVehicleState(sortTimeline(events));
 
   const sorted = sortTimeline([...events, position]);

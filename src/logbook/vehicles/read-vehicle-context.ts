@@ -2,7 +2,7 @@ import type { VehicleState } from '@/domain/timeline/state';
 import type { Vehicle } from '@/domain/vehicle';
 
 import type { Logbook } from '../logbook';
-import { findRow } from '../rows';
+import { findRow, hasRows } from '../rows';
 import { loadVehicleState } from '../timeline/load-state';
 
 export interface VehicleContext {
@@ -16,10 +16,8 @@ export function readVehicleContext(logbook: Logbook, vehicleId: string): Promise
   return logbook.runRead(async (reader) => {
     const vehicle = await findRow(reader, 'vehicles', vehicleId);
     if (!vehicle) return null;
-    const events = await reader.listRows('timeline', {
-      where: { vehicleId, kind: { in: ['ride', 'charge'] } },
-      limit: 1,
-    });
-    return { vehicle, state: await loadVehicleState(reader, vehicleId), hasRidesOrCharges: events.length > 0 };
+    const hasRidesOrCharges =
+      (await hasRows(reader, 'rides', { vehicleId })) || (await hasRows(reader, 'charges', { vehicleId }));
+    return { vehicle, state: await loadVehicleState(reader, vehicleId), hasRidesOrCharges };
   });
 }

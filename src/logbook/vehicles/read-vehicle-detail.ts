@@ -2,7 +2,7 @@ import { getTrailingRange } from '@/domain/calendar';
 import type { Efficiency } from '@/domain/efficiency';
 
 import { getToday, type Logbook } from '../logbook';
-import { getRow } from '../rows';
+import { getRow, hasRows } from '../rows';
 import { loadUsage } from '../timeline/load-usage';
 import { loadVehicleSummary, type VehicleSummary } from './read-garage';
 
@@ -18,12 +18,12 @@ export function readVehicleDetail(logbook: Logbook, vehicleId: string): Promise<
   return logbook.runRead(async (reader) => {
     const today = getToday(logbook);
     const vehicle = await getRow(reader, 'vehicles', vehicleId);
-    const [summary, usage, rides, charges] = await Promise.all([
+    const [summary, usage, hasRides, hasCharges] = await Promise.all([
       loadVehicleSummary(reader, vehicle, today),
       loadUsage(reader, vehicle, getTrailingRange(today, RECENT_DAY_COUNT)),
-      reader.listRows('rides', { where: { vehicleId }, limit: 1 }),
-      reader.listRows('charges', { where: { vehicleId }, limit: 1 }),
+      hasRows(reader, 'rides', { vehicleId }),
+      hasRows(reader, 'charges', { vehicleId }),
     ]);
-    return { ...summary, recentEfficiency: usage.efficiency, isChargeOnly: rides.length === 0 && charges.length > 0 };
+    return { ...summary, recentEfficiency: usage.efficiency, isChargeOnly: hasCharges && !hasRides };
   });
 }

@@ -2,6 +2,7 @@ import { buildCharge, getChargeFacts } from '@/domain/charge';
 import { buildRide, getRideFacts } from '@/domain/ride';
 import { getUsableKwh, vehicleSchema, type Vehicle } from '@/domain/vehicle';
 
+import { matchCurrentBattery } from '../battery/load-capacity-series';
 import { putCharges } from '../charges/save-charge';
 import type { Logbook } from '../logbook';
 import { putReading, type ReadingInput } from '../readings/save-reading';
@@ -20,7 +21,7 @@ export interface VehicleUpdate {
 
 async function recalculateEnergies(writer: Writer, vehicle: Vehicle): Promise<void> {
   const { currency } = await loadSettings(writer);
-  const onCurrentBattery = { vehicleId: vehicle.id, at: { gt: vehicle.formerBatteries.at(-1)?.replacedAt } };
+  const onCurrentBattery = matchCurrentBattery(vehicle);
   const rides = await writer.listRows('rides', { where: { ...onCurrentBattery, isEnergyMeasured: false } });
   await writer.putRows(
     'rides',

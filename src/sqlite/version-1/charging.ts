@@ -1,4 +1,4 @@
-import { defineEntryTable } from './entry-table';
+import { defineEntryTable, defineKnownValueIndex } from './entry-table';
 
 export const CHARGING_TABLES = `
   CREATE TABLE tariffs (
@@ -27,4 +27,6 @@ export const CHARGING_TABLES = `
     isTotalStated INTEGER NOT NULL,
     note TEXT`,
   )}
+  ${defineKnownValueIndex('chargesWithOdometer', 'charges', 'odometerKm')}
+  ${defineKnownValueIndex('chargesWithLevel', 'charges', 'endPct')}
   CREATE INDEX chargesByLocation ON charges (locationLabel, at) WHERE locationLabel IS NOT NULL;`;

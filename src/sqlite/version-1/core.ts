@@ -1,4 +1,4 @@
-import { defineEntryTable } from './entry-table';
+import { defineEntryTable, defineKnownValueIndex } from './entry-table';
 
 export const CORE_TABLES = `
   CREATE TABLE metadata (
@@ -45,6 +45,9 @@ export const CORE_TABLES = `
   ) STRICT;
 
   ${defineEntryTable('readings', 'kind TEXT NOT NULL, odometerKm REAL, batteryPct REAL')}
+  ${defineKnownValueIndex('readingsWithOdometer', 'readings', 'odometerKm', 'kind')}
+  ${defineKnownValueIndex('readingsWithLevel', 'readings', 'batteryPct', 'kind')}
+  CREATE INDEX readingsByKind ON readings (vehicleId, kind, odometerKm);
 
   ${defineEntryTable(
     'rides',
@@ -60,4 +63,6 @@ export const CORE_TABLES = `
     temperatureBand TEXT,
     hasWindOrRain INTEGER,
     note TEXT`,
-  )}`;
+  )}
+  ${defineKnownValueIndex('ridesWithOdometer', 'rides', 'endOdometerKm')}
+  ${defineKnownValueIndex('ridesWithLevel', 'rides', 'endPct')}`;

@@ -15,3 +15,12 @@ export function defineEntryTable(name: string, columns: string): string {
       PRIMARY KEY (vehicleId, localDate, at, sequence)
     ) STRICT, WITHOUT ROWID;`;
 }
+
+/**
+ * Finds the nearest rows that have a value in `column`, without a scan of the rows that leave it blank.
+ * SQLite prefers it to the primary key only when it covers the query, hence `otherColumns`.
+ */
+export function defineKnownValueIndex(name: string, table: string, column: string, ...otherColumns: string[]): string {
+  const columns = ['vehicleId', 'localDate', 'at', 'sequence', column, ...otherColumns];
+  return `CREATE INDEX ${name} ON ${table} (${columns.join(', ')}) WHERE ${column} IS NOT NULL;`;
+}
