@@ -115,3 +115,11 @@ export function getChargeFacts(charge: Charge): ChargeFacts {
     statedTotal: charge.isTotalStated ? charge.totalCost : null,
   };
 }
+
+/** Keeps the derived cost of `stored` while its inputs are unchanged, so that a later currency does not round it again. */
+export function keepDerivedCost(charge: Charge, stored: Charge | null): Charge {
+  if (!stored || stored.isTotalStated || charge.isTotalStated) return charge;
+  const isUnchanged =
+    charge.energyKwh === stored.energyKwh && charge.pricePerKwh === stored.pricePerKwh && charge.fees === stored.fees;
+  return isUnchanged ? { ...charge, totalCost: stored.totalCost } : charge;
+}

@@ -1,7 +1,7 @@
 import { settingsSchema, type Settings } from '@/domain/settings';
 
 import type { Logbook } from './logbook';
-import { loadSettings } from './rows';
+import { hasRows, loadSettings } from './rows';
 
 export function readSettings(logbook: Logbook): Promise<Settings> {
   return logbook.runRead(loadSettings);
@@ -19,12 +19,15 @@ export function updateSettings(logbook: Logbook, changes: Partial<Omit<Settings,
 /** True when a change of currency would relabel stored amounts. */
 export function readHasAmounts(logbook: Logbook): Promise<boolean> {
   return logbook.runRead(async (reader) => {
-    const samples = [
-      await reader.listRows('expenses', { limit: 1 }),
-      await reader.listRows('charges', { limit: 1 }),
-      await reader.listRows('recurrences', { limit: 1 }),
-      await reader.listRows('vehicles', { where: { purchasePrice: { not: null } }, limit: 1 }),
-    ];
-    return samples.some((rows) => rows.length > 0);
+    const results = await Promise.all([
+      hasRows(reader, 'expenses'),
+      hasRows(reader, 'charges'),
+      hasRows(reader, 'recurrences'),
+      hasRows(reader, 'tariffs'),
+      hasRows(reader, 'vehicles', { purchasePrice: { not: null } }),
+      hasRows(reader, 'vehicles', { salePrice: { not: null } }),
+      hasRows(reader, 'vehicles', { alternative: { not: null } }),
+    ]);
+    return results.includes(true);
   });
 }

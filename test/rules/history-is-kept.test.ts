@@ -40,6 +40,15 @@ describe('after a new battery is fitted', () => {
     expect(await listRideEnergies()).toEqual([200]);
   });
 
+  test('a past estimated charge keeps its energy and cost when its note is edited', async () => {
+    const edited = await logCharge(logbook, { ...getChargeFacts(charge), note: 'Edited' });
+    expect(edited).toMatchObject({ energyKwh: 0.2, totalCost: 60 });
+  });
+
+  test('a new estimated charge uses the new capacity', async () => {
+    expect(await logCharge(logbook, { startPct: 60, endPct: 100 })).toMatchObject({ energyKwh: 0.3 });
+  });
+
   test('a new ride uses the new capacity', async () => {
     expect(await logRide(logbook, RIDE)).toMatchObject({ energyWh: 300 });
   });

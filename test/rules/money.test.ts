@@ -2,11 +2,12 @@ import fc from 'fast-check';
 
 import { getChargeCost, getChargeFacts, UNKNOWN_CHARGE_FACTS } from '@/domain/charge';
 import { deleteEntry } from '@/logbook/delete-entry';
-import { updateSettings } from '@/logbook/settings';
+import { readHasAmounts, updateSettings } from '@/logbook/settings';
 import { applyUndo } from '@/logbook/undo';
+import { updateVehicle } from '@/logbook/vehicles/update-vehicle';
 
 import { createTestFormatting } from '../support/formatter';
-import { addTestVehicle, createTestLogbook, logCharge, readRows } from '../support/logbook';
+import { addTestVehicle, createTestLogbook, logCharge, readRows, VEHICLE_ID } from '../support/logbook';
 
 let logbook;
 const readExpenses = () => readRows(logbook, 'expenses');
@@ -117,4 +118,25 @@ test.each([
   [0, '€0.00'],
 ])('a cost per km of %d is shown as %s', (costPerKm, expected) => {
   expect(createTestFormatting().formatter.formatCostPerDistance(costPerKm)).toBe(expected);
+});
+
+describe('after the currency is changed to JPY', () => {
+  test.each([
+    [{ note: 'Edited' }, 7230],
+    [{ meteredKwh: 60 }, 9000],
+  ])('a charge of 7.23 that is edited with %j costs %d thousandths', async (changes, amount) => {
+    const charge = await logCharge(logbook, { meteredKwh: 50, pricePerKwh: 0.1446 });
+    await updateSettings(logbook, { currency: 'JPY' });
+    await editCharge(charge, changes);
+    expect(await readExpenses()).toMatchObject([{ amount }]);
+  });
+});
+
+test.each([
+  [{}, false],
+  [{ salePrice: 1_500_000 }, true],
+  [{ alternative: { kind: 'rate', costPerKm: 0.3 } }, true],
+])('a vehicle with %j has amounts that a change of currency relabels: %s', async (changes, expected) => {
+  await updateVehicle(logbook, { id: VEHICLE_ID, changes });
+  expect(await readHasAmounts(logbook)).toBe(expected);
 });

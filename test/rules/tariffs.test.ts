@@ -80,6 +80,14 @@ describe('a tariff', () => {
     expect(edited).toEqual({ ...stored, note: 'Edited' });
   });
 
+  test('applies its weekend rate to a charge whose date is corrected to a Saturday', async () => {
+    const tariff = { ...NIGHT_TARIFF, rates: [{ ...NIGHT_RATE, weekdays: [0, 6] }] };
+    const stored = await logQuotedCharge(tariff, NIGHT_CHARGE);
+    const changes = { when: '2026-06-13 23:30', endTime: '05:30' };
+    const edited = await logQuotedCharge(tariff, { ...getChargeFacts(stored), ...changes }, stored);
+    expect([stored.totalCost, edited.totalCost]).toEqual([12_600, 6300]);
+  });
+
   test.each([
     ['Saturday', '2026-06-13 02:00', 'Night'],
     ['Friday', '2026-06-12 02:00', null],

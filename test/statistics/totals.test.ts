@@ -1,3 +1,4 @@
+import { getChangePct } from '@/domain/statistics/totals';
 import { convertToKm } from '@/domain/units';
 import { setVehicleArchived } from '@/logbook/vehicles/archive-vehicle';
 import { describeCostPerDistance, describeTotals } from '@/screens/statistics/content/describe-totals';
@@ -93,6 +94,13 @@ describe('totals', () => {
     const { changes, notes } = await queryTotals(logbook);
     expect(changes).toEqual({ Distance: 'Up 25%', 'Energy used': 'Down 25%', 'Energy charged': 'No change' });
     expect(notes).toEqual(['Compared with 17 Apr – 16 May 2026.']);
+  });
+
+  test.each([
+    [34, -310],
+    [-310, 34],
+  ])('a change from %d to %d has no percentage', (previous, current) => {
+    expect(getChangePct(current, previous)).toBeNull();
   });
 
   test('in miles, the report converts distance, efficiency and cost per distance, and not energy', async () => {

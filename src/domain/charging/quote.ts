@@ -32,10 +32,11 @@ export function getEndTime({ localDate, localTime, durationMinutes }: Charge): L
 }
 
 function hasSameLocationAndTimes(request: QuoteRequest, stored: Charge): boolean {
+  const { localDate, localTime } = request.moment ?? stored;
   return (
     isSameLabel(request.locationLabel, stored.locationLabel) &&
     request.endTime === getEndTime(stored) &&
-    (request.endTime === null || (request.moment ?? stored).localTime === stored.localTime)
+    (request.endTime === null || (localDate === stored.localDate && localTime === stored.localTime))
   );
 }
 

@@ -68,7 +68,8 @@ export function getCostPerKm(cost: Money, distanceKm: number): number | null {
   return compareKm(distanceKm, 0) > 0 ? convertFromMoney(cost) / distanceKm : null;
 }
 
-/** Returns null when a value is unknown, or `previous` is 0. */
+/** Returns null when a value is unknown or negative, or `previous` is 0. */
 export function getChangePct(current: number | null, previous: number | null): number | null {
-  return current === null || !previous ? null : ((current - previous) / Math.abs(previous)) * 100;
+  if (current === null || previous === null || current < 0 || previous <= 0) return null;
+  return ((current - previous) / previous) * 100;
 }

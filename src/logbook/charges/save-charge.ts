@@ -1,11 +1,11 @@
-import { buildCharge, chargeSchema, type Charge, type ChargeFacts } from '@/domain/charge';
+import { buildCharge, chargeSchema, keepDerivedCost, type Charge, type ChargeFacts } from '@/domain/charge';
 import type { EntryInput } from '@/domain/entry';
 import { buildChargeExpense } from '@/domain/expense';
 
 import { resolveEntry, syncLinkedExpenses } from '../entries';
 import type { Logbook } from '../logbook';
 import type { Writer } from '../repository';
-import { getRow, loadSettings } from '../rows';
+import { findRow, getRow, loadSettings } from '../rows';
 
 export type ChargeInput = EntryInput & ChargeFacts;
 
@@ -20,7 +20,8 @@ export function saveCharge(logbook: Logbook, input: ChargeInput): Promise<Charge
     const vehicle = await getRow(writer, 'vehicles', input.vehicleId);
     const { currency } = await loadSettings(writer);
     const entry = await resolveEntry(writer, 'charges', input, logbook.getNow());
-    const charge = chargeSchema.parse(buildCharge(entry, input, vehicle, currency));
+    const stored = await findRow(writer, 'charges', input.id);
+    const charge = chargeSchema.parse(keepDerivedCost(buildCharge(entry, input, vehicle, currency), stored));
     await putCharges(writer, [charge]);
     return charge;
   });
