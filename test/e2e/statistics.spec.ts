@@ -76,6 +76,33 @@ test('the five charts are drawn, and a touch shows a value', async ({ app }) => 
   await expect(chart).toContainText('1,000.0 km');
 });
 
+/** Drags a touch point from the centre of `chart` by `deltaX` and `deltaY`. */
+async function dragOnChart(page, chart, { deltaX = 0, deltaY = 0 }) {
+  await chart.locator('canvas').waitFor();
+  const box = await chart.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  for (const progress of [0, 0.25, 0.5, 0.75, 1]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: progress === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + box.width / 2 + progress * deltaX, y: box.y + box.height / 2 + progress * deltaY }],
+    });
+  }
+  // A touchEnd would start a fling.
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+}
+
+test('a vertical drag on a chart scrolls the screen, and a horizontal drag shows a value', async ({ app, page }) => {
+  await openStatistics(app, await createHouseholdLog());
+  const chart = getChart(app, 'Distance per week');
+  const { y: initialY } = await chart.boundingBox();
+  await dragOnChart(page, chart, { deltaY: -100 });
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(initialY);
+  await expect(chart).not.toContainText('km');
+
+  await dragOnChart(page, chart, { deltaX: 90 });
+  await expect(chart).toContainText('30.0 km');
+});
+
 test('the Garage does not load the chart engine', async ({ app, page }) => {
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '../text';
 import { createStylesHook, SPACE } from '../theme';
@@ -7,6 +8,8 @@ import { Axes, useAxisCharacterWidth } from './axes';
 import type { Mark, PlotData, PlotProps } from './plot-data';
 
 const CHART_HEIGHT = 150;
+/** A drag belongs to the chart when it moves this far horizontally first, and otherwise to the scroll view. */
+const DRAG_THRESHOLD = 8;
 
 interface SeriesChartProps {
   kind: 'bar' | 'line';
@@ -38,7 +41,7 @@ function Tooltip({ mark }: { mark: Mark }): ReactNode {
   );
 }
 
-/** Axes around a plot. Touching or dragging shows the nearest value, and touching that value again hides it. */
+/** Axes around a plot. A tap or a horizontal drag shows the nearest value, and tapping that value again hides it. */
 export function SeriesChart({ kind, data, Plot }: SeriesChartProps): ReactNode {
   const styles = useStyles();
   const characterWidth = useAxisCharacterWidth();
@@ -50,13 +53,23 @@ export function SeriesChart({ kind, data, Plot }: SeriesChartProps): ReactNode {
   const left = Math.max(...data.yTicks.map((tick) => tick.label.length)) * characterWidth + SPACE.sm;
   const padding = useMemo(() => ({ top: SPACE.sm, right: SPACE.sm, bottom: SPACE.xl, left }), [left]);
 
-  const findTouchedMark = (event: GestureResponderEvent): Mark =>
-    findNearestMark(data.marks, event.nativeEvent.locationX / plotWidth);
-
-  function toggleMark(event: GestureResponderEvent): void {
-    const mark = findTouchedMark(event);
-    setTouchedMark(mark === selectedMark ? null : mark);
+  function selectMark({ x }: { x: number }): void {
+    setTouchedMark(findNearestMark(data.marks, x / plotWidth));
   }
+
+  function toggleMark({ x }: { x: number }): void {
+    const mark = findNearestMark(data.marks, x / plotWidth);
+    setTouchedMark((previousMark) => (mark === previousMark ? null : mark));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(selectMark),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(toggleMark),
+  );
 
   return (
     <View style={styles.chart}>
@@ -68,14 +81,9 @@ export function SeriesChart({ kind, data, Plot }: SeriesChartProps): ReactNode {
         {Plot && <Plot kind={kind} data={data} padding={padding} />}
       </View>
       {selectedMark && <Tooltip mark={selectedMark} />}
-      <View
-        style={[styles.touchArea, padding]}
-        onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={toggleMark}
-        onResponderMove={(event) => selectedMark && setTouchedMark(findTouchedMark(event))}
-        onResponderTerminate={() => setTouchedMark(null)}
-      />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View style={[styles.touchArea, padding]} onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)} />
+      </GestureDetector>
     </View>
   );
 }
