@@ -1,6 +1,6 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isChartEmpty, type Chart } from '@/formats/chart/chart';
 import { computeChartLayout } from '@/formats/chart/chart-layout';
@@ -11,12 +11,13 @@ import { useAxisCharacterWidth } from '@/ui/charts/axes';
 import { BreakdownChart } from '@/ui/charts/breakdown-chart';
 import { EmptyChart } from '@/ui/charts/empty-chart';
 import { SeriesChart } from '@/ui/charts/series-chart';
-import { CONTENT_COLUMN } from '@/ui/theme';
 
 import { usePlot } from './use-plot';
 
-/** The part of the window's width that margins and the vertical axis usually take. */
-const NON_PLOT_WIDTH = 110;
+/** The part of a chart's width that its padding and its vertical axis usually take. */
+const NON_PLOT_WIDTH = 46;
+/** Applies until the chart has been measured. */
+const MIN_PLOT_WIDTH = 180;
 
 interface ChartCardProps {
   chart: Chart;
@@ -29,9 +30,9 @@ interface ChartCardProps {
 function ChartBody({ chart }: { chart: Chart }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
   const { data: Plot, isError, refetch } = usePlot();
-  const widthInCharacters = (Math.min(width, CONTENT_COLUMN.maxWidth) - NON_PLOT_WIDTH) / useAxisCharacterWidth();
+  const widthInCharacters = Math.max(width - NON_PLOT_WIDTH, MIN_PLOT_WIDTH) / useAxisCharacterWidth();
   const layout = useMemo(
     () => computeChartLayout(chart, { widthInCharacters, formatNumber }),
     [chart, widthInCharacters, formatNumber],
@@ -44,9 +45,17 @@ function ChartBody({ chart }: { chart: Chart }): ReactNode {
       </EmptyChart>
     );
   }
-  const values = chart.points.map(({ label, valueLabel }) => `${label}: ${valueLabel}`).join('; ');
+  const values = chart.points
+    .filter(({ value }) => value !== null)
+    .map(({ label, valueLabel }) => `${label}: ${valueLabel}`)
+    .join('; ');
   return (
-    <View accessible role="img" aria-label={t('charts.description', { title: chart.title, values })}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('charts.description', { title: chart.title, values })}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {chart.kind === 'breakdown' ? (
         <BreakdownChart data={layout} Plot={Plot} />
       ) : (
