@@ -43,7 +43,7 @@ describe('totals', () => {
     await logReading(logbook, { odometerKm: convertToKm(11_000, 'mi') });
     await logExpense(logbook, { amount: 120_000 });
     const { values, notes } = await queryTotals(logbook, createTestFormatting({ distanceUnit: 'mi', currency: 'GBP' }));
-    expect(values).toMatchObject({ Distance: '1,000.0 mi', 'All costs per mi': '£0.12' });
+    expect(values).toMatchObject({ Distance: '1,000.0 mi', 'All costs per mile': '£0.12' });
     expect(notes).toEqual(['Includes 980.0 mi unlogged, taken from the odometer.']);
   });
 

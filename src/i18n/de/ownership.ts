@@ -118,7 +118,7 @@ export const ownership = {
   runningCosts: 'Laufende Kosten',
   runningHint: 'Laden, Service und alle anderen Ausgaben, wie in der Statistik. Kauf und Verkauf zählen nicht dazu.',
   perMonth: 'Pro Monat',
-  perDistance: 'Pro {{unit}}',
+  perDistance: 'Pro $t(statistics.unitNames.{{unit}})',
   emptyTitle: 'Was kostet es wirklich?',
   emptyMessage: 'Gib den Kaufpreis an, um die Gesamtkosten zu sehen, auch pro Monat und pro Strecke.',
   addPurchase: 'Kaufpreis angeben',

@@ -21,6 +21,7 @@ export const range = {
     marginal: 'Es kann knapp werden: Du kämst mit etwa {{level}} an',
     unreachable: 'Das reicht wohl nicht: Der Akku wäre nach etwa {{distance}} leer',
   },
+  levelWithBars: '{{level}} ({{bars}} von {{total}} Balken)',
   chargeTo: 'Lade auf {{level}}, um sicherzugehen.',
   chargeToWithCost: 'Lade auf {{level}}, um sicherzugehen, für etwa {{cost}}.',
   noChargeNeeded: 'Laden ist nicht nötig: {{level}} genügen.',
@@ -61,9 +62,9 @@ export const battery = {
   sinceReplacement: 'Diese Werte gelten für den Akku, der am {{date}} eingebaut wurde.',
   observed: 'Gemessene Kapazität',
   observedDetail:
-    'Die gemessene Kapazität ist die Energie laut Zähler von leer bis voll. Sie enthält Ladeverluste, die zu Hause und an öffentlichen Säulen verschieden sind. Das helle Band zeigt ihre Unsicherheit.',
+    'Die gemessene Kapazität ist die Energie laut Zähler von leer bis voll. Sie enthält Ladeverluste, die zu Hause und an öffentlichen Säulen verschieden sind. Das schattierte Band zeigt ihre Unsicherheit.',
   sources: { home: 'Ladungen zu Hause', public: 'Öffentliche Ladungen', unknown: 'Ladungen ohne Zuordnung' },
-  currentCapacity: 'jetzt {{capacity}}',
+  currentCapacity: 'Zuletzt {{capacity}}',
   chartEmpty: 'Das Diagramm erscheint, sobald diese Ladungen in einem Monat 40 % des Akkus ergeben.',
   emptyTitle: 'Noch keine gemessene Kapazität',
   emptyMessage:

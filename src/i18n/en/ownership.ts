@@ -118,7 +118,7 @@ export const ownership = {
   runningCosts: 'Running costs',
   runningHint: 'Charging, service and every other expense, as in Statistics. The purchase and the sale are left out.',
   perMonth: 'Per month',
-  perDistance: 'Per {{unit}}',
+  perDistance: 'Per $t(statistics.unitNames.{{unit}})',
   emptyTitle: 'What does it really cost?',
   emptyMessage: 'Add what you paid to see the cost of ownership in total, by month and by distance.',
   addPurchase: 'Add purchase price',

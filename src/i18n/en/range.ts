@@ -21,6 +21,7 @@ export const range = {
     marginal: 'It could be tight: you would arrive with about {{level}}',
     unreachable: 'You are unlikely to make it: the battery would run out after about {{distance}}',
   },
+  levelWithBars: '{{level}} ({{bars}} of {{total}} bars)',
   chargeTo: 'Charge to {{level}} to be on the safe side.',
   chargeToWithCost: 'Charge to {{level}} to be on the safe side, for about {{cost}}.',
   noChargeNeeded: 'No need to charge: {{level}} is enough.',
@@ -62,7 +63,7 @@ export const battery = {
   observedDetail:
     'Observed capacity is the metered energy from empty to full. It includes charging losses, which differ between home and public chargers. The shaded band is its uncertainty.',
   sources: { home: 'Home charges', public: 'Public charges', unknown: 'Charges not marked home or public' },
-  currentCapacity: 'now {{capacity}}',
+  currentCapacity: 'Recently {{capacity}}',
   chartEmpty: 'The chart appears once these charges add up to 40% of the battery in one month.',
   emptyTitle: 'No observed capacity yet',
   emptyMessage:

@@ -15,7 +15,7 @@ import { Meter } from '@/ui/meter';
 import { Screen, ScrollContent } from '@/ui/screen';
 import { Caption } from '@/ui/text';
 
-import { formatCapacity } from './capacity-chart';
+import { formatCapacity } from './describe-capacity';
 import { CapacitySection } from './capacity-section';
 import { Suggestions } from './suggestions';
 

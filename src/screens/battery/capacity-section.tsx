@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Fade } from '@/domain/battery/fade';
 import type { CapacityTrend } from '@/domain/battery/trend';
-import { getMonthKey } from '@/domain/calendar';
 import type { BatteryReport } from '@/logbook/battery/read-battery';
 import { useFormatter } from '@/state/settings';
 import { Card } from '@/ui/card';
@@ -13,7 +12,7 @@ import { Column } from '@/ui/layout';
 import { Caption, Text } from '@/ui/text';
 
 import { ChartCard } from '../charts/chart-card';
-import { buildCapacityChart } from './capacity-chart';
+import { buildCapacityChart, formatFade } from './describe-capacity';
 
 function TrendCard({ trend }: { trend: CapacityTrend }): ReactNode {
   const { t } = useTranslation();
@@ -24,20 +23,12 @@ function TrendCard({ trend }: { trend: CapacityTrend }): ReactNode {
 
 function FadeSummary({ fade }: { fade: Fade | null }): ReactNode {
   const { t } = useTranslation();
-  const { formatMonth, formatPercent } = useFormatter();
+  const formatter = useFormatter();
+  const values = fade && formatFade(formatter, fade);
   return (
     <Column gap="xs">
-      <Text variant="heading">
-        {fade ? t('battery.fade', { fade: formatPercent(fade.fadePct, 0) }) : t('battery.noFade')}
-      </Text>
-      <Text>
-        {fade
-          ? t('battery.fadeDetail', {
-              month: formatMonth(getMonthKey(fade.earlyDate)),
-              margin: formatPercent(Math.ceil(fade.marginPct)),
-            })
-          : t('battery.noFadeDetail')}
-      </Text>
+      <Text variant="heading">{values ? t('battery.fade', values) : t('battery.noFade')}</Text>
+      <Text>{values ? t('battery.fadeDetail', values) : t('battery.noFadeDetail')}</Text>
     </Column>
   );
 }

@@ -13,7 +13,7 @@ import { Caption, Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
 import { openScreen } from '../shared/routes';
-import { formatCapacity } from './capacity-chart';
+import { formatCapacity } from './describe-capacity';
 
 export function ObservedCapacityHint({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();

@@ -43,13 +43,15 @@ function ExpenseForm({ title, context }: { title: string; context: ExpenseContex
       <FormProvider {...form}>
         <PaymentFields dateInput={<DayInput control={control} name="moment" stored={stored} />} autoFocus={!stored} />
       </FormProvider>
-      <ChoiceInput
-        control={control}
-        name="vehicleId"
-        label={t('common.vehicle')}
-        options={getVehicleOptions(vehicles)}
-        appearance="select"
-      />
+      {vehicles.length > 1 && (
+        <ChoiceInput
+          control={control}
+          name="vehicleId"
+          label={t('common.vehicle')}
+          options={getVehicleOptions(vehicles)}
+          appearance="select"
+        />
+      )}
       {stored?.recurrenceId ? (
         <Caption>{t('expense.occurrenceHint')}</Caption>
       ) : (

@@ -7,7 +7,7 @@ import type { Figure, Report, ReportSection, Table } from '@/formats/report/repo
 import { joinDetails } from '@/i18n/formatter';
 import type { ServiceBook } from '@/logbook/ownership/read-service-book';
 
-import { buildCapacityChart, formatCapacity } from '../battery/capacity-chart';
+import { buildCapacityChart, formatCapacity, formatFade } from '../battery/describe-capacity';
 import { describeDueValues, describeInterval } from '../service/describe-task';
 import type { TextContext } from '../shared/use-text-context';
 
@@ -84,7 +84,7 @@ function buildOdometerSections({ odometerHistory }: ServiceBook, { t, formatter 
   const points = odometerHistory.map(({ localDate, odometerKm }) => ({
     localDate,
     label: formatter.formatDate(localDate),
-    axisLabel: formatter.formatDate(localDate, { month: 'short', year: '2-digit' }),
+    axisLabel: formatter.formatDate(localDate, { month: 'short', year: 'numeric' }),
     value: odometerKm === null ? null : convertFromKm(odometerKm, formatter.distanceUnit),
     valueLabel: formatter.formatOdometer(odometerKm),
     position: convertToEpochDay(localDate),
@@ -110,14 +110,8 @@ function buildBatterySection({ battery: { trends, fade } }: ServiceBook, { t, fo
   if (charts.every((chart) => chart.points.length === 0)) {
     return { kind: 'facts', title, figures: [{ label: t('battery.observed'), value: t('serviceBook.notMeasured') }] };
   }
-  const fadeNote =
-    fade &&
-    t('serviceBook.fade', {
-      fade: formatter.formatPercent(fade.fadePct),
-      margin: formatter.formatPercent(fade.marginPct),
-      month: formatter.formatDate(fade.earlyDate, { month: 'long', year: 'numeric' }),
-    });
-  return { kind: 'charts', title, charts, notes: [fadeNote ?? t('serviceBook.noFade'), t('battery.observedDetail')] };
+  const fadeNote = fade ? t('serviceBook.fade', formatFade(formatter, fade)) : t('serviceBook.noFade');
+  return { kind: 'charts', title, charts, notes: [fadeNote, t('battery.observedDetail')] };
 }
 
 export function buildServiceBookReport(book: ServiceBook, options: ReportOptions): Report {

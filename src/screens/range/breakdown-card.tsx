@@ -61,8 +61,8 @@ function SimpleEstimate(props: BreakdownProps): ReactNode {
   const { estimate, batteryPct } = props;
   return (
     <Card aria-label={t('range.simple')} style={styles.simpleCard}>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <Row justify="space-between" style={styles.toggle}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+        <Row justify="space-between" wraps>
           <Text color="muted">{t('range.simple')}</Text>
           <Row gap="xs">
             <Text variant="strong">{formatRange(getRangeKm(estimate, batteryPct))}</Text>
@@ -104,6 +104,6 @@ export function BreakdownCard({
 
 const styles = StyleSheet.create({
   simpleCard: { gap: 0, paddingVertical: SPACE.xs },
-  toggle: { minHeight: MIN_TOUCH_SIZE },
+  toggle: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   details: { paddingBottom: SPACE.md },
 });

@@ -38,12 +38,16 @@ export function LocationChoices({ locations, selectedKeys, onChange }: LocationC
   ));
   return (
     <Card title={t('statement.locations')}>
-      <CheckboxRow
-        label={t('statement.allLocations')}
-        value={locations.every((location) => keys.includes(location.key))}
-        onChange={(isChecked) => onChange(isChecked ? null : [])}
-      />
-      <Divider />
+      {locations.length > 1 && (
+        <>
+          <CheckboxRow
+            label={t('statement.allLocations')}
+            value={locations.every((location) => keys.includes(location.key))}
+            onChange={(isChecked) => onChange(isChecked ? null : [])}
+          />
+          <Divider />
+        </>
+      )}
       {rows.slice(0, UNFOLDED_LOCATION_COUNT)}
       {rows.length > UNFOLDED_LOCATION_COUNT && <Disclosure>{rows.slice(UNFOLDED_LOCATION_COUNT)}</Disclosure>}
     </Card>

@@ -29,6 +29,9 @@ function AlternativeRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
 export function SavingsCard({ statistics }: { statistics: PeriodStatistics }): ReactNode {
   const context = useTextContext();
   const savings = describeSavings(statistics, context);
+  const comparableVehicles = statistics.vehicles.filter(
+    ({ vehicle, totals }) => totals.distanceKm > 0 || vehicle.alternative !== null,
+  );
   return (
     <Card title={context.t('savings.title')}>
       {savings ? (
@@ -41,7 +44,7 @@ export function SavingsCard({ statistics }: { statistics: PeriodStatistics }): R
       ) : (
         <Text color="muted">{context.t('savings.invitation')}</Text>
       )}
-      {statistics.vehicles.map(({ vehicle }) => (
+      {comparableVehicles.map(({ vehicle }) => (
         <AlternativeRow key={vehicle.id} vehicle={vehicle} />
       ))}
     </Card>

@@ -13,13 +13,7 @@ import { describeCostPerDistance } from './content/describe-totals';
 import { StatGrid } from './figure-views';
 
 /** Shows one vehicle at a time, because an e-bike's trend is a flat line on a car's axis. */
-function EfficiencyCard({
-  charts,
-  hasVehicleChoice,
-}: {
-  charts: EfficiencyChart[];
-  hasVehicleChoice: boolean;
-}): ReactNode {
+function EfficiencyCard({ charts }: { charts: EfficiencyChart[] }): ReactNode {
   const { t } = useTranslation();
   const [vehicleId, setVehicleId] = useState<string | null>(null);
   const selected = charts.find(({ vehicle }) => vehicle.id === vehicleId) ?? charts[0];
@@ -28,7 +22,7 @@ function EfficiencyCard({
       chart={selected?.chart ?? { kind: 'line', title: t('statistics.efficiency'), points: [] }}
       emptyMessage={t('statistics.empty.efficiency')}
     >
-      {hasVehicleChoice && (
+      {charts.length > 1 && (
         <ChipGroup
           label={t('statistics.efficiencyOf')}
           options={getVehicleOptions(charts.map(({ vehicle }) => vehicle))}
@@ -47,12 +41,16 @@ export function StatisticsCharts({ statistics }: { statistics: PeriodStatistics 
   return (
     <>
       <ChartCard chart={charts.distance} emptyMessage={t('statistics.empty.distance')} />
-      <EfficiencyCard charts={charts.efficiency} hasVehicleChoice={statistics.vehicles.length > 1} />
+      <EfficiencyCard charts={charts.efficiency} />
       <ChartCard chart={charts.energyCharged} emptyMessage={t('statistics.empty.energyCharged')} />
       <ChartCard chart={charts.costByCategory} emptyMessage={t('statistics.empty.costByCategory')} />
       <ChartCard chart={charts.costPerDistance} emptyMessage={t('statistics.empty.costPerDistance')}>
-        <Divider />
-        <StatGrid figures={describeCostPerDistance(statistics.totals, context)} />
+        {statistics.totals.distanceKm > 0 && (
+          <>
+            <Divider />
+            <StatGrid figures={describeCostPerDistance(statistics.totals, context)} />
+          </>
+        )}
       </ChartCard>
     </>
   );

@@ -28,7 +28,9 @@ export function TotalsCard({ statistics }: { statistics: Statistics }): ReactNod
   const { figures, notes } = describeTotals(statistics, context);
   return (
     <Card aria-label={context.t('statistics.totals')}>
-      <StatGrid figures={figures} renderDetail={renderChange} />
+      {/* Two pairs, because one grid would wrap to three and one on a tablet. */}
+      <StatGrid figures={figures.slice(0, 2)} renderDetail={renderChange} />
+      <StatGrid figures={figures.slice(2)} renderDetail={renderChange} />
       {notes.length > 0 && <Divider />}
       <Notes notes={notes} />
     </Card>

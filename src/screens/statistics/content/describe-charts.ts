@@ -21,7 +21,7 @@ export interface EfficiencyChart {
 
 export interface StatisticsCharts {
   distance: Chart;
-  /** One for each vehicle whose efficiency is known. */
+  /** One for each vehicle whose efficiency is known, longest distance first. */
   efficiency: EfficiencyChart[];
   energyCharged: Chart;
   costByCategory: Chart;
@@ -63,14 +63,15 @@ export function describeCharts(
     });
   }
 
-  const efficiency = statistics.vehicles.flatMap(({ vehicle, efficiency: measured }): EfficiencyChart[] => {
+  const vehicles = [...statistics.vehicles].sort((left, right) => right.totals.distanceKm - left.totals.distanceKm);
+  const efficiency = vehicles.flatMap(({ vehicle, efficiency: measured }): EfficiencyChart[] => {
     if (!measured) return [];
     const average = t('statistics.average', { value: formatter.formatEfficiency(measured.whPerKm) });
     const detail = joinDetails(average, measured.source === 'plug' && t('common.atThePlug'));
     const points = createPoints(measured.trend, formatter.formatEfficiency, (whPerKm) =>
       convertEfficiency(whPerKm, getEfficiencyUnit(settings)),
     );
-    const title = joinDetails(t('statistics.efficiency'), statistics.vehicles.length > 1 && vehicle.name);
+    const title = joinDetails(t('statistics.efficiency'), vehicles.length > 1 && vehicle.name);
     return [{ vehicle, chart: { kind: 'line', title, detail, points } }];
   });
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Capacity } from '@/domain/battery/capacity';
+import type { Fade } from '@/domain/battery/fade';
 import type { CapacityTrend } from '@/domain/battery/trend';
 import { convertToEpochDay, getMonthKey } from '@/domain/calendar';
 import type { Chart } from '@/formats/chart/chart';
@@ -19,6 +20,18 @@ export function formatCapacity({ formatNumber }: Formatter, capacityKwh: number)
 function formatCapacityWithMargin({ formatNumber }: Formatter, { capacityKwh, marginKwh }: Capacity): string {
   const digitCount = getDigitCount(capacityKwh);
   return `${formatNumber(capacityKwh, digitCount)} ± ${formatNumber(marginKwh, digitCount)} kWh`;
+}
+
+/** The values of a sentence about `fade`, rounded alike on the screen and in the service book. */
+export function formatFade(
+  { formatMonth, formatPercent }: Formatter,
+  fade: Fade,
+): Record<'fade' | 'margin' | 'month', string> {
+  return {
+    fade: formatPercent(fade.fadePct, 0),
+    margin: formatPercent(Math.ceil(fade.marginPct)),
+    month: formatMonth(getMonthKey(fade.earlyDate)),
+  };
 }
 
 export function buildCapacityChart(
