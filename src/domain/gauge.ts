@@ -17,6 +17,11 @@ export function convertPctToBars(batteryPct: number, gaugeBars: number): number 
   return Math.ceil(roundHalfUp((batteryPct / 100) * gaugeBars, 6));
 }
 
+/** The fewest lit bars that `convertBarsToPct` reads as at least `batteryPct`. */
+export function getRequiredBars(batteryPct: number, gaugeBars: number): number {
+  return Math.min(gaugeBars, convertPctToBars(batteryPct + getGaugeStepPct(gaugeBars) / 2, gaugeBars));
+}
+
 /** The smallest change of level, in percentage points, that the display shows. */
 export function getGaugeStepPct(gaugeBars: number | null): number {
   return gaugeBars === null ? 1 : 100 / gaugeBars;

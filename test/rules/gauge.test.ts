@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { convertBarsToPct, convertPctToBars } from '@/domain/gauge';
+import { convertBarsToPct, convertPctToBars, getRequiredBars } from '@/domain/gauge';
 import { getUsualWhPerKm, isRideImplausible } from '@/domain/plausibility';
 import { VEHICLE_DEFAULTS } from '@/domain/vehicle';
 
@@ -42,4 +42,13 @@ describe('on a 0.5 kWh vehicle that usually takes 10 Wh/km', () => {
   test('the usual consumption is the rated one while no ride shows a drop', () => {
     expect(getUsualWhPerKm(vehicle, Array(3).fill({ distanceKm: 1, energyWh: 0 }))).toBe(10);
   });
+});
+
+test.each([
+  [68, 4],
+  [70, 4],
+  [71, 5],
+  [100, 5],
+])('a level of %d percent needs %d of 5 bars', (batteryPct, expectedBars) => {
+  expect(getRequiredBars(batteryPct, 5)).toBe(expectedBars);
 });
