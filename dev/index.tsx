@@ -8,6 +8,7 @@ import { createDatabasePort } from '@/sqlite/database-port';
 import type { Ports } from '@/state/ports';
 
 import { installBackButton } from './back-button';
+import { DocumentLanguage } from './document-language';
 import { measurePlainInsert } from './plain-insert';
 import { SampleBar } from './sample/sample-bar';
 import { SingleTab } from './single-tab';
@@ -33,6 +34,7 @@ function Preview(): ReactNode {
   return (
     <SingleTab>
       <Root ports={ports}>
+        <DocumentLanguage />
         <SampleBar />
       </Root>
     </SingleTab>

@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { App } from './app';
 
 /** Collects every console error, uncaught error, and request for anything but the app's own files. */
-export function recordViolations(context, baseURL) {
+function recordViolations(context, baseURL) {
   const violations = [];
   context.on('console', (message) => message.type() === 'error' && violations.push(`Console error: ${message.text()}`));
   context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error().stack}`));
