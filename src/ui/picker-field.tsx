@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconButton } from './button';
 import { Field, useFieldBoxStyles, type FieldProps } from './field';
 import { Icon } from './icon';
-import { Row } from './layout';
 import { Text } from './text';
+import { MIN_TOUCH_SIZE } from './theme';
 import { Touchable } from './touchable';
 
 interface PickerFieldProps extends FieldProps {
@@ -23,6 +23,7 @@ interface PickerFieldProps extends FieldProps {
 export function PickerField({ valueLabel, isEmpty, icon, onPress, onClear, ...field }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
   const boxStyles = useFieldBoxStyles();
+  const isClearable = onClear !== undefined && !isEmpty;
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -31,23 +32,29 @@ export function PickerField({ valueLabel, isEmpty, icon, onPress, onClear, ...fi
 
   return (
     <Field {...field}>
-      <Row gap="none">
+      <View>
         <Touchable
           aria-label={`${field.label}: ${valueLabel}`}
           onPress={openPicker}
-          style={[boxStyles.box, field.error !== undefined && boxStyles.invalid, styles.fills]}
+          style={[boxStyles.box, field.error !== undefined && boxStyles.invalid, isClearable && styles.clearableBox]}
         >
-          <Text variant="control" color={isEmpty ? 'muted' : 'text'} style={styles.fills}>
+          <Text variant="control" color={isEmpty ? 'muted' : 'text'} style={styles.value}>
             {valueLabel}
           </Text>
-          <Icon icon={icon} color="muted" size={18} />
+          {!isClearable && <Icon icon={icon} color="muted" size={18} />}
         </Touchable>
-        {onClear && !isEmpty && (
-          <IconButton label={t('common.clearField', { field: field.label })} icon={X} onPress={onClear} />
+        {isClearable && (
+          <View style={styles.clearButton}>
+            <IconButton label={t('common.clearField', { field: field.label })} icon={X} onPress={onClear} />
+          </View>
         )}
-      </Row>
+      </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ fills: { flex: 1 } });
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+  clearableBox: { paddingRight: MIN_TOUCH_SIZE },
+  clearButton: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+});

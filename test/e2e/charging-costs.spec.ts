@@ -40,6 +40,15 @@ test('a recent place brings back its price and that it is home', async ({ app })
   await expect(app.getField('Price per kWh')).toHaveValue('0.28');
 });
 
+test('a charge saved with the wrong prefilled place takes the price of the right one', async ({ app }) => {
+  await app.logCharge({ Energy: '20', Location: 'Motorway', 'Price per kWh': '0.79' });
+  await app.logCharge({ Energy: '50' });
+  await app.openVehicle(CAR.Name);
+  await app.getRow('50.00 kWh').click();
+  await app.saveForm({ 'Recent places': 'Driveway' });
+  await expect(app.getRow('50.00 kWh')).toContainText('£14.00');
+});
+
 test('two places can be merged', async ({ app }) => {
   await app.logCharge({ Energy: '20', Location: 'Drive way' });
   await openLocation(app, 'Drive way');
@@ -75,6 +84,11 @@ test.describe('with a night rate', () => {
   test('the rate is one tap', async ({ app }) => {
     await app.fillForm({ Energy: '40', Rate: 'Night £0.075' });
     await expect(app.getGroup('Result')).toContainText('£3.00');
+  });
+
+  test('a chosen rate does not follow the charge to another place', async ({ app }) => {
+    await app.fillForm({ Rate: 'Night £0.075', Location: 'Motorway' });
+    await expect(app.getField('Price per kWh')).toHaveValue('');
   });
 
   test('the form shows how the energy is split over the rates', async ({ app }) => {

@@ -67,6 +67,23 @@ test.describe('an e-bike added today at 1,200 km', () => {
     await expect(page.getByRole('alert')).toHaveText(['Enter 2,000 or less']);
   });
 
+  test('removes an error once another field resolves it', async ({ app, page }) => {
+    await app.tapButton('Log charge');
+    await app.tapButton('Save');
+    await expect(page.getByRole('alert')).toHaveText('Enter both battery levels, or the energy');
+    await app.fillForm({ Energy: '0.3' });
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+
+  test('lets the mode and the time of a ride be unset', async ({ app }) => {
+    await app.logRide({ Distance: '8', Mode: 'Eco' });
+    await app.getRow('8.0 km').click();
+    await app.getRadio('Mode', 'Eco').dblclick();
+    await app.tapButton('Clear Time');
+    await app.saveForm();
+    await expect(app.getRow('8.0 km')).not.toContainText(/Eco|12:/);
+  });
+
   test('shows no efficiency for a ride on which the battery rose', async ({ app }) => {
     await app.logRide({ Distance: '8', 'Start battery': '50', 'End battery': '55' });
     await expect(app.getRow('8.0 km')).toContainText('efficiency n/a');
@@ -124,6 +141,15 @@ test.describe('an e-bike added today at 1,200 km', () => {
     await page.reload();
     await expect(app.getScreen()).toContainText('No vehicles yet');
   });
+});
+
+test('a ride with no start odometer keeps its end odometer when its distance is edited', async ({ app }) => {
+  await app.startWithVehicle({ ...EBIKE, Odometer: '' });
+  await app.logRide({ Distance: '200', 'End odometer': '1220' });
+  await app.getRow('200.0 km').click();
+  await app.saveForm({ Distance: '20' });
+  await expect(app.getRow('20.0 km')).toBeVisible();
+  await expect(app.getGroup('Odometer')).toContainText('1,220 km');
 });
 
 test('a capacity of 625 for an e-bike asks whether Wh was meant', async ({ app }) => {

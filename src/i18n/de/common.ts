@@ -46,7 +46,8 @@ export const units = {
   miPerKwh: 'mi/kWh',
   percent: '{{value}}\u00A0%',
   perKwh: '{{price}}/kWh',
-  bars: '{{value}} Balken',
+  bars_one: '{{value}} Balken',
+  bars_other: '{{value}} Balken',
   ofBars: 'von {{total}} Balken',
 };
 
@@ -71,6 +72,7 @@ export const form = {
   aboveZero: 'Gib mehr als 0 ein',
   tooLong: 'Höchstens {{limit}} Zeichen',
   inFuture: 'Das liegt in der Zukunft',
+  checkFields: 'Prüfe die oben markierten Felder.',
   discardTitle: 'Änderungen verwerfen?',
   discardMessage: 'Deine Eingaben sind nicht gespeichert.',
   discard: 'Verwerfen',

@@ -46,7 +46,8 @@ export const units = {
   miPerKwh: 'mi/kWh',
   percent: '{{value}}%',
   perKwh: '{{price}}/kWh',
-  bars: '{{value}} bars',
+  bars_one: '{{value}} bar',
+  bars_other: '{{value}} bars',
   ofBars: 'of {{total}} bars',
 } as const;
 
@@ -71,6 +72,7 @@ export const form = {
   aboveZero: 'Enter more than 0',
   tooLong: 'Use at most {{limit}} characters',
   inFuture: 'This is in the future',
+  checkFields: 'Check the fields marked above.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',

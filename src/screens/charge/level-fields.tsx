@@ -19,7 +19,7 @@ export function LevelFields({
 }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { control, getValues, setValue, getFieldState } = form;
+  const { control, getValues, setValue } = form;
   const { gaugeBars } = context.vehicle;
   const endPct = formatter.parseInput(useWatch({ control, name: 'endPct' }));
   const [firstEmptyField] = useState(getValues('startPct') === '' ? 'startPct' : 'endPct');
@@ -50,12 +50,7 @@ export function LevelFields({
           justify="flex-end"
           options={context.usualEndLevels.map((value) => ({ value, label: formatter.formatPercent(value) }))}
           value={endPct}
-          onChange={(level) =>
-            setValue('endPct', formatter.formatInput(level), {
-              shouldDirty: true,
-              shouldValidate: getFieldState('endPct').invalid,
-            })
-          }
+          onChange={(level) => setValue('endPct', formatter.formatInput(level), { shouldDirty: true })}
         />
       )}
     </>

@@ -22,21 +22,42 @@ interface LocationFieldsProps {
   location: ChargingLocation;
 }
 
-export function LocationFields({ form: { control, setValue }, history, location }: LocationFieldsProps): ReactNode {
+export function LocationFields({ form, history, location }: LocationFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { control, getValues, setValue, resetField } = form;
   const suggestions = suggestLabels(history, location.label).map((label) => ({
     value: label,
     label,
     icon: resolveLocation(history, label).isHome ? House : undefined,
   }));
+
+  // A rate chosen from one location's tariff does not apply at another.
+  function resetUntypedPrice(): void {
+    if (!getValues('isPriceTyped')) resetField('pricePerKwh');
+  }
+
+  function selectLocation(label: string): void {
+    if (label === location.label) return;
+    resetUntypedPrice();
+    resetField('isHome', { defaultValue: resolveLocation(history, label).isHome });
+    setValue('locationLabel', label, { shouldDirty: true });
+  }
+
   return (
     <>
-      <TextInput control={control} name="locationLabel" label={t('charge.location')} selectTextOnFocus />
+      <TextInput
+        control={control}
+        name="locationLabel"
+        label={t('charge.location')}
+        selectTextOnFocus
+        autoCorrect={false}
+        onChangeText={resetUntypedPrice}
+      />
       <ChipGroup
         label={t('charge.recentPlaces')}
         options={suggestions}
         value={location.label}
-        onChange={(label) => setValue('locationLabel', label, { shouldDirty: true })}
+        onChange={selectLocation}
       />
       <ChoiceInput
         control={control}

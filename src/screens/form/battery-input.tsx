@@ -27,12 +27,11 @@ function BarsInput<Values extends FieldValues, Output>(
   const batteryPct = formatter.parseInput(field.value);
   const litBars = batteryPct === null ? null : convertPctToBars(batteryPct, gaugeBars);
 
+  // As in a clearable ChoiceInput, a tap on a prefilled level confirms it, and a further tap clears it.
   function toggleBars(bars: number): void {
-    field.onChange(
-      bars === litBars && fieldState.isDirty
-        ? ''
-        : formatter.formatInput(convertBarsToPct(bars, gaugeBars, isAfterCharge)),
-    );
+    if (bars !== litBars) field.onChange(formatter.formatInput(convertBarsToPct(bars, gaugeBars, isAfterCharge)));
+    else if (fieldState.isTouched) field.onChange('');
+    field.onBlur();
   }
 
   return (

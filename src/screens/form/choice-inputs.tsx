@@ -18,15 +18,23 @@ interface ChoiceInputProps<Values extends FieldValues, Output, Name extends Fiel
   name: Name;
   options: readonly Option<FieldPathValue<Values, Name>>[];
   appearance?: 'segments' | 'chips' | 'select';
+  /** A second tap on an option sets the field to null. The first tap on a prefilled option only confirms it. */
+  isClearable?: boolean;
 }
 
 export function ChoiceInput<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
   props: ChoiceInputProps<Values, Output, Name>,
 ): ReactNode {
-  const { control, name, options, appearance = 'segments', ...fieldProps } = props;
+  const { control, name, options, appearance = 'segments', isClearable, ...fieldProps } = props;
   const { field, fieldState } = useController({ control, name });
   const error = fieldState.error?.message;
-  const choice = { label: fieldProps.label, options, value: field.value, onChange: field.onChange };
+
+  function selectOption(value: FieldPathValue<Values, Name>): void {
+    field.onChange(isClearable && fieldState.isTouched && value === field.value ? null : value);
+    field.onBlur();
+  }
+
+  const choice = { label: fieldProps.label, options, value: field.value, onChange: selectOption };
   if (appearance === 'select') return <Select {...fieldProps} {...choice} error={error} />;
   return (
     <Field {...fieldProps} error={error}>

@@ -56,23 +56,22 @@ export function MomentInput<Values extends FieldValues, Output>({
   const date = moment?.localDate ?? today;
   const time = moment?.localTime ?? null;
 
-  function changeMoment(newMoment: Moment | null): void {
+  function changeMoment(newDate: LocalDate, newTime: LocalTime | null): void {
+    const isPresent = stored === null && newDate === today && newTime === null;
+    const newMoment = isPresent ? null : createLocalMoment(newDate, newTime);
     field.onChange(newMoment);
     onChange?.(newMoment);
   }
 
   // The present time of day says nothing about another day, so picking only a date leaves the time unknown.
   function changeDate(newDate: LocalDate): void {
-    if (newDate === date) return;
-    const isPresent = stored === null && newDate === today && time === null;
-    changeMoment(isPresent ? null : createLocalMoment(newDate, time));
+    if (newDate !== date) changeMoment(newDate, time);
   }
 
   function changeTime(newTime: LocalTime): void {
     if (newTime === time) return;
-    const picked = createLocalMoment(date, newTime);
-    const isYesterday = isStartTime && date === today && picked.at > getNow();
-    changeMoment(isYesterday ? createLocalMoment(addDays(date, -1), newTime) : picked);
+    const isYesterday = isStartTime && date === today && createLocalMoment(date, newTime).at > getNow();
+    changeMoment(isYesterday ? addDays(date, -1) : date, newTime);
   }
 
   return (
@@ -89,6 +88,7 @@ export function MomentInput<Values extends FieldValues, Output>({
         value={time}
         emptyLabel={moment || isStartTime ? undefined : t('common.now')}
         onChange={changeTime}
+        onClear={() => changeMoment(date, null)}
       />
     </Grid>
   );

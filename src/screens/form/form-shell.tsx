@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { Button, type ButtonVariant } from '@/ui/button';
 import { FormBody } from '@/ui/form-body';
 import { closeScreen, Screen } from '@/ui/screen';
-import { Caption } from '@/ui/text';
+import { Caption, Text } from '@/ui/text';
 import { hideToast, showErrorToast } from '@/ui/toast';
 
 import { useDiscardGuard } from './use-discard-guard';
@@ -45,7 +45,7 @@ interface FormShellProps<Values extends FieldValues, Output> {
 export function FormShell<Values extends FieldValues, Output>(props: FormShellProps<Values, Output>): ReactNode {
   const { form, title, subtitle, summary, submitLabel, submitVariant, onSubmit, actions = [], children } = props;
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const [completion, setCompletion] = useState<{ onClose(): void } | null>(null);
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isBusyRef = useRef(false);
@@ -72,9 +72,17 @@ export function FormShell<Values extends FieldValues, Output>(props: FormShellPr
     return form.handleSubmit((output) => runHandler(() => onSubmit(output)))();
   }
 
+  // The invalid field may be scrolled out of view, where Save would seem to do nothing.
+  const hasErrors = Object.keys(errors).length > 0;
   const footer = (
     <>
-      {summary}
+      {hasErrors ? (
+        <Text variant="control" color="danger">
+          {t('form.checkFields')}
+        </Text>
+      ) : (
+        summary
+      )}
       <Button label={submitLabel ?? t('common.save')} variant={submitVariant} onPress={submitForm} />
     </>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   useForm,
   type Control,
@@ -36,8 +36,21 @@ export function useZodForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   initialValues: NoInfer<Values>,
 ): Form<Values, Output> {
-  return useForm<Values, unknown, Output>({
+  const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
+  const { subscribe, trigger } = form;
+  // The library validates only the changed field again, which leaves an error standing that another field has resolved.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ errors = {} }) => {
+          if (Object.keys(errors).length > 0) void trigger();
+        },
+      }),
+    [subscribe, trigger],
+  );
+  return form;
 }

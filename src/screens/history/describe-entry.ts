@@ -24,9 +24,14 @@ export interface RowContext {
 function formatLevels(levels: (number | null)[], { vehicle: { gaugeBars }, formatter, t }: RowContext): string | null {
   if (levels.every((pct) => pct === null)) return null;
   const values = levels.map((pct) => (pct === null || gaugeBars === null ? pct : convertPctToBars(pct, gaugeBars)));
-  return t(gaugeBars === null ? 'units.percent' : 'units.bars', {
-    value: values.map((value) => formatter.formatNumber(value, 0, 1)).join(' → '),
-  });
+  const value = values.map((level) => formatter.formatNumber(level, 0, 1)).join(' → ');
+  return gaugeBars === null ? t('units.percent', { value }) : t('units.bars', { value, count: values.at(-1) ?? 0 });
+}
+
+/** A ride logged without both levels has no efficiency to miss, so it shows nothing. */
+function formatRideEfficiency(ride: Ride, { formatter, t }: RowContext): string | undefined {
+  if (ride.energyWh !== null) return formatter.formatEfficiency(getRideWhPerKm(ride));
+  return ride.startPct === null || ride.endPct === null ? undefined : t('ride.noEfficiency');
 }
 
 export function describeRide(ride: Ride, context: RowContext): ListRowProps {
@@ -39,7 +44,7 @@ export function describeRide(ride: Ride, context: RowContext): ListRowProps {
       mode && t(`conditions.modes.${mode}`),
       terrain && t(`conditions.terrains.${terrain}`),
     ),
-    value: energyWh === null ? t('ride.noEfficiency') : formatter.formatEfficiency(getRideWhPerKm(ride)),
+    value: formatRideEfficiency(ride, context),
     detail: joinDetails(
       energyWh !== null && formatter.formatWh(energyWh),
       formatLevels([ride.startPct, ride.endPct], context),

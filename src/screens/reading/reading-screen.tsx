@@ -23,6 +23,7 @@ import { useRecordId } from '../form/use-record-id';
 import { useFormEnvironment, useZodForm } from '../form/use-zod-form';
 import { useDeleteAction } from '../shared/use-delete-action';
 import { useOdometerWarning } from '../shared/use-odometer-warning';
+import { usePriorState } from '../shared/use-prior-state';
 
 type Values = Record<keyof ReadingValues, string> & { moment: Moment | null };
 type Output = ReadingValues & { moment: Moment | null };
@@ -42,7 +43,8 @@ function createReadingSchema(environment: FormEnvironment, stored: Reading | nul
 }
 
 function ReadingForm({ title, context }: { title: string; context: EntryContext<Reading> }): ReactNode {
-  const { id, vehicle, stored, priorState } = context;
+  const { id, vehicle, stored } = context;
+  const { priorState, setMoment } = usePriorState(context);
   const environment = useFormEnvironment();
   const { t, formatter } = environment;
   const runWrite = useWrite();
@@ -80,7 +82,7 @@ function ReadingForm({ title, context }: { title: string; context: EntryContext<
         />
         <BatteryInput control={control} name="batteryPct" label={t('common.battery')} gaugeBars={vehicle.gaugeBars} />
       </BatteryGrid>
-      <MomentInput control={control} name="moment" stored={stored} />
+      <MomentInput control={control} name="moment" stored={stored} onChange={setMoment} />
     </FormShell>
   );
 }

@@ -14,21 +14,18 @@ import type { RideOutput, RideValues } from './ride-schema';
 export function OdometerFields({ form }: { form: Form<RideValues, RideOutput> }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { control, setValue, getFieldState } = form;
+  const { control, setValue } = form;
   const [leadingField, startText, distanceText, endText] = useWatch({
     control,
     name: ['leadingField', 'startOdometerKm', 'distanceKm', 'endOdometerKm'],
   });
 
   useEffect(() => {
-    function fillField(name: 'distanceKm' | 'endOdometerKm', text: string): void {
-      setValue(name, text, { shouldValidate: getFieldState(name).invalid });
-    }
     if (leadingField === 'distanceKm')
-      fillField('endOdometerKm', getEndOdometerText(startText, distanceText, formatter));
+      setValue('endOdometerKm', getEndOdometerText(startText, distanceText, formatter));
     if (leadingField === 'endOdometerKm' && startText !== '')
-      fillField('distanceKm', getDistanceText(startText, endText, formatter));
-  }, [formatter, setValue, getFieldState, leadingField, startText, distanceText, endText]);
+      setValue('distanceKm', getDistanceText(startText, endText, formatter));
+  }, [formatter, setValue, leadingField, startText, distanceText, endText]);
 
   return (
     <Grid>

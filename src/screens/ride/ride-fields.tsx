@@ -34,8 +34,8 @@ export function RideFields({ form, context, isAfterFullCharge, onMomentChange }:
     : (['distanceKm', 'startPct', 'endPct'] as const).find((name) => initial[name] === '');
 
   function makeDistanceLead(): void {
-    // With no start odometer the two are independent, so a typed end odometer must stay.
-    const isEndIndependent = getValues('startOdometerKm') === '' && getValues('leadingField') === 'endOdometerKm';
+    // With no start odometer the two are independent, so a typed or stored end odometer must stay.
+    const isEndIndependent = getValues('startOdometerKm') === '' && getValues('endOdometerKm') !== '';
     if (!isEndIndependent) setValue('leadingField', 'distanceKm');
   }
 
@@ -67,8 +67,14 @@ export function RideFields({ form, context, isAfterFullCharge, onMomentChange }:
         />
       </BatteryGrid>
       <OdometerFields form={form} />
-      <ChoiceInput control={control} name="mode" label={t('conditions.mode')} options={getModeOptions(t)} />
-      <ChoiceInput control={control} name="terrain" label={t('conditions.terrain')} options={getTerrainOptions(t)} />
+      <ChoiceInput control={control} name="mode" label={t('conditions.mode')} options={getModeOptions(t)} isClearable />
+      <ChoiceInput
+        control={control}
+        name="terrain"
+        label={t('conditions.terrain')}
+        options={getTerrainOptions(t)}
+        isClearable
+      />
       <MomentInput control={control} name="moment" stored={context.stored} onChange={onMomentChange} />
       <Disclosure
         isInitiallyOpen={Boolean(
@@ -80,6 +86,7 @@ export function RideFields({ form, context, isAfterFullCharge, onMomentChange }:
           name="temperatureBand"
           label={t('conditions.temperature')}
           options={getTemperatureOptions(t)}
+          isClearable
         />
         <SwitchInput control={control} name="hasWindOrRain" label={t('conditions.windOrRain')} />
         <NumberInput

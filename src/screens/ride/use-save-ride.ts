@@ -54,8 +54,8 @@ export function useSaveRide(context: RideContext): (output: RideOutput) => Promi
     if (!(await confirmConsumption(output))) return false;
     const saved = await runWrite(saveRide, input);
     if (!saved) return false;
-    showToast(t('ride.saved'));
     await offerShift({ previous: stored, current: saved.value });
+    showToast(t('ride.saved'));
     return true;
   };
 }

@@ -17,12 +17,19 @@ import { FormLoader } from '../form/form-loader';
 import { FormShell } from '../form/form-shell';
 import { NumberInput, OdometerInput } from '../form/number-input';
 import { TextInput } from '../form/text-input';
+import { usePrefill } from '../form/use-prefill';
 import { useRecordId } from '../form/use-record-id';
 import { useFormEnvironment, useZodForm } from '../form/use-zod-form';
 import { VEHICLE_ICONS } from '../shared/vehicle-icons';
 import { useSaveVehicle } from './use-save-vehicle';
 import { useVehicleActions } from './use-vehicle-actions';
-import { CAPACITY_KINDS, CAPACITY_UNITS, createVehicleSchema, getInitialVehicleValues } from './vehicle-schema';
+import {
+  CAPACITY_KINDS,
+  CAPACITY_UNITS,
+  createVehicleSchema,
+  formatCapacityInput,
+  getInitialVehicleValues,
+} from './vehicle-schema';
 
 const BAR_COUNTS = Array.from({ length: MAX_GAUGE_BARS - MIN_GAUGE_BARS + 1 }, (_, index) => MIN_GAUGE_BARS + index);
 const CAPACITY_UNIT_OPTIONS = CAPACITY_UNITS.map((value) => ({ value, label: value }));
@@ -44,6 +51,11 @@ function VehicleForm({ id, title, stored }: { id: string; title: string; stored:
   const form = useZodForm(schema, { ...getInitialVehicleValues(stored, formatter), ...importValues });
   const { control } = form;
   const [capacityUnit, gaugeBars] = useWatch({ control, name: ['capacityUnit', 'gaugeBars'] });
+  usePrefill(
+    form,
+    'capacity',
+    stored ? formatCapacityInput(stored.vehicle.capacityKwh, capacityUnit, formatter) : undefined,
+  );
   const saveVehicle = useSaveVehicle(id, stored);
   const actions = useVehicleActions(stored?.vehicle);
 
@@ -54,7 +66,7 @@ function VehicleForm({ id, title, stored }: { id: string; title: string; stored:
   }));
   const gaugeOptions = [
     { value: null, label: t('vehicle.gaugePercent') },
-    ...BAR_COUNTS.map((value) => ({ value, label: t('units.bars', { value }) })),
+    ...BAR_COUNTS.map((value) => ({ value, label: t('units.bars', { value, count: value }) })),
   ];
   return (
     <FormShell form={form} title={title} onSubmit={saveVehicle} actions={actions}>

@@ -37,6 +37,14 @@ export interface VehicleOutput {
   reading: ReadingValues;
 }
 
+export function formatCapacityInput(
+  capacityKwh: number,
+  unit: VehicleValues['capacityUnit'],
+  formatter: Formatter,
+): string {
+  return formatter.formatInput(unit === 'Wh' ? capacityKwh * WH_PER_KWH : capacityKwh, CAPACITY_KINDS[unit]);
+}
+
 export function getInitialVehicleValues(context: VehicleContext | null, formatter: Formatter): VehicleValues {
   const vehicle = context?.vehicle ?? ({ ...VEHICLE_DEFAULTS, name: '', type: 'ebike', capacityKwh: null } as const);
   return {
