@@ -7,15 +7,17 @@ import { Keyboard, ScrollView, useWindowDimensions, View, type ViewStyle } from 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
-import { Text } from './text';
+import { Row } from './layout';
+import { Caption, Text } from './text';
 import { CONTENT_COLUMN, createStylesHook, SPACE } from './theme';
 
-// Both grow with the font scale, so that large text moves the actions to a second line.
-const MIN_TITLE_WIDTH = 80;
-const MAX_ACTIONS_WIDTH_PCT = 55;
+/** The actions move to a second line when they would leave less than this, times the font scale. */
+const MIN_TITLE_ROW_WIDTH = 140;
 
 interface ScreenProps {
   title: string;
+  /** Quiet text after the title, cut to the width that is left. */
+  subtitle?: string;
   /** A `tab` has a large title, a `detail` has a back button, and a `modal` has a close button. */
   kind: 'tab' | 'detail' | 'modal';
   /** Controls at the end of the header. */
@@ -29,29 +31,30 @@ export function closeScreen(): void {
   else router.replace('/');
 }
 
-export function Screen({ title, kind, actions, children }: ScreenProps): ReactNode {
+export function Screen({ title, subtitle, kind, actions, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const actionsWidthPct = Math.min(MAX_ACTIONS_WIDTH_PCT * fontScale, 100);
   return (
     <View
       role="main"
       style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View style={[styles.header, kind === 'tab' && styles.tabHeader]}>
-        {kind === 'detail' && <IconButton label={t('common.back')} icon={ChevronLeft} onPress={closeScreen} />}
-        {kind === 'modal' && <IconButton label={t('common.close')} icon={X} onPress={closeScreen} />}
-        <Text
-          variant={kind === 'tab' ? 'title' : 'subheading'}
-          role="heading"
-          numberOfLines={2}
-          style={[styles.title, kind !== 'tab' && { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-        >
-          {title}
-        </Text>
-        <View style={[styles.actions, { maxWidth: `${actionsWidthPct}%` }]}>{actions}</View>
+        <Row gap="xs" style={[styles.titleRow, kind !== 'tab' && { flexBasis: MIN_TITLE_ROW_WIDTH * fontScale }]}>
+          {kind === 'detail' && <IconButton label={t('common.back')} icon={ChevronLeft} onPress={closeScreen} />}
+          {kind === 'modal' && <IconButton label={t('common.close')} icon={X} onPress={closeScreen} />}
+          <Text variant={kind === 'tab' ? 'title' : 'subheading'} role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Caption align="right" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </Caption>
+          )}
+        </Row>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
       {children}
     </View>
@@ -103,6 +106,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACE.sm,
   },
   tabHeader: { minHeight: 68, paddingLeft: SPACE.lg, paddingTop: SPACE.lg },
-  title: { flexGrow: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  titleRow: { flexGrow: 1, flexShrink: 1 },
+  subtitle: { flex: 1, marginLeft: SPACE.sm },
+  actions: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
 }));

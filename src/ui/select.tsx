@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import type { ChoiceProps } from './choice';
 import type { FieldProps } from './field';
@@ -12,6 +12,8 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 import { CONTROL_HEIGHT, createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACE } from './theme';
 import { Touchable } from './touchable';
+
+const MAX_PILL_LABEL_WIDTH = 140;
 
 function OptionSheet<Value>({
   label,
@@ -59,6 +61,7 @@ export function Select<Value>({
 }: ChoiceProps<Value> & FieldProps & { isCompact?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const selected = choice.options.find((option) => option.value === choice.value);
   const valueLabel = selected?.label ?? t('common.choose');
@@ -72,7 +75,7 @@ export function Select<Value>({
     <>
       {isCompact ? (
         <Touchable aria-label={`${choice.label}: ${valueLabel}`} onPress={openSheet} style={styles.pill}>
-          <Text variant="control" numberOfLines={1}>
+          <Text variant="control" numberOfLines={1} style={{ maxWidth: MAX_PILL_LABEL_WIDTH * fontScale }}>
             {valueLabel}
           </Text>
           <Icon icon={ChevronDown} size={16} />

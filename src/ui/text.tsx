@@ -19,7 +19,7 @@ const variants = StyleSheet.create({
 type Variant = keyof typeof variants;
 
 // As in the platforms' own type scales, the largest styles grow less than body text.
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { hero: 1.3, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { hero: 1.3, title: 1.4 };
 
 // Text in a row wraps instead of pushing its neighbours off the screen.
 const styles = StyleSheet.create({ shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -20,6 +20,8 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar with the floating button above it, and a form's footer. */
 const BOTTOM_CLEARANCE = 144;
+/** The action moves below the message when it would leave less than this, times the font scale. */
+const MIN_MESSAGE_WIDTH = 160;
 
 export function showToast(message: string, action?: ToastAction): void {
   Toast.show({
@@ -47,6 +49,7 @@ function ToastView({
   props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const isError = type === 'error';
   useAnnouncement(isVisible ? message : undefined);
   // The library keeps a hidden toast mounted off screen, where a screen reader would still find its action.
@@ -57,7 +60,7 @@ function ToastView({
       aria-live="polite"
       style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon icon={isError ? CircleAlert : CircleCheck} color="background" />
         <Text variant="control" color="background">
           {message}
@@ -96,13 +99,16 @@ const styles = StyleSheet.create({
   toast: {
     width: '92%',
     maxWidth: CONTENT_COLUMN.maxWidth - 2 * SPACE.lg,
-    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     borderRadius: RADIUS.control,
     pointerEvents: 'box-none',
   },
   message: {
-    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -110,6 +116,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     pointerEvents: 'none',
   },
-  action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  action: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACE.lg },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -62,7 +62,7 @@ export function getInitialChargeValues(context: ChargeContext, environment: Form
     isHome: facts.isHome,
     meteredKwh: formatter.formatInput(facts.meteredKwh, 'kwh'),
     odometerKm: formatter.formatDistanceInput(facts.odometerKm),
-    pricePerKwh: formatter.formatInput(facts.pricePerKwh),
+    pricePerKwh: formatter.formatInput(facts.pricePerKwh, 'price'),
     isPriceTyped: false,
     statedTotal: formatter.formatMoneyInput(facts.statedTotal),
     note: facts.note ?? '',

@@ -27,7 +27,7 @@ export function RateChips({
   const rates = [...tariff.rates, { name: t('tariff.standard'), pricePerKwh: tariff.basePricePerKwh }];
 
   function selectRate(index: number): void {
-    setValue('pricePerKwh', formatter.formatInput(rates[index]?.pricePerKwh ?? null), { shouldDirty: true });
+    setValue('pricePerKwh', formatter.formatInput(rates[index]?.pricePerKwh ?? null, 'price'), { shouldDirty: true });
     // Unlike a typed price, a chosen rate gives way to start and end times.
     setValue('isPriceTyped', false);
   }

@@ -30,6 +30,6 @@ export function useLocation(form: Form<ChargeValues, ChargeOutput>, context: Cha
     : { isHome: location.isHome, pricePerKwh: usualPrice };
 
   usePrefill(form, 'isHome', prefill.isHome);
-  usePrefill(form, 'pricePerKwh', formatter.formatInput(prefill.pricePerKwh));
+  usePrefill(form, 'pricePerKwh', formatter.formatInput(prefill.pricePerKwh, 'price'));
   return location;
 }

@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { Button, type ButtonVariant } from '@/ui/button';
 import { FormBody } from '@/ui/form-body';
 import { closeScreen, Screen } from '@/ui/screen';
-import { Caption, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
 import { hideToast, showErrorToast } from '@/ui/toast';
 
 import { useDiscardGuard } from './use-discard-guard';
@@ -28,8 +28,8 @@ export interface FormAction {
 interface FormShellProps<Values extends FieldValues, Output> {
   form: Form<Values, Output>;
   title: string;
-  /** Text or a control at the end of the header. */
-  subtitle?: ReactNode;
+  subtitle?: string;
+  headerAction?: ReactNode;
   /** The live result, kept above Save. */
   summary?: ReactNode;
   submitLabel?: string;
@@ -87,11 +87,7 @@ export function FormShell<Values extends FieldValues, Output>(props: FormShellPr
     </>
   );
   return (
-    <Screen
-      kind="modal"
-      title={title}
-      actions={typeof subtitle === 'string' ? <Caption numberOfLines={1}>{subtitle}</Caption> : subtitle}
-    >
+    <Screen kind="modal" title={title} subtitle={subtitle} actions={props.headerAction}>
       <FormBody footer={footer}>
         {children}
         {actions.map(({ onPress, onClose, ...button }) => (

@@ -4,7 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import type { NumberKind } from '@/domain/typed-number';
+import type { InputKind } from '@/i18n/input-formatter';
 import { useFormatter } from '@/state/settings';
 import { IconButton } from '@/ui/button';
 
@@ -12,7 +12,7 @@ import { TextInput, type TextInputProps } from './text-input';
 
 type NumberInputProps<Values extends FieldValues, Output> = TextInputProps<Values, Output> & {
   /** Must match the `kind` of the field's schema. */
-  kind?: NumberKind;
+  kind?: InputKind;
   isSigned?: boolean;
 };
 
@@ -60,5 +60,5 @@ export function MoneyInput<Values extends FieldValues, Output>(props: NumberInpu
 }
 
 export function PriceInput<Values extends FieldValues, Output>(props: NumberInputProps<Values, Output>): ReactNode {
-  return <MoneyInput {...props} kind="general" />;
+  return <MoneyInput {...props} kind="price" />;
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { joinDetails } from '@/i18n/formatter';
 import type { VehicleSummary } from '@/logbook/vehicles/read-garage';
@@ -17,9 +17,13 @@ import { LogButtons } from '../shared/log-buttons';
 import { openScreen } from '../shared/routes';
 import { VEHICLE_ICONS } from '../shared/vehicle-icons';
 
+/** The icon and the badge take lines of their own when they would leave the name less than this. */
+const MIN_NAME_WIDTH = 140;
+
 export const VehicleCard = memo(function VehicleCard({ summary }: { summary: VehicleSummary }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { vehicle, state, dueTasks } = summary;
   return (
     <Card aria-label={vehicle.name}>
@@ -27,7 +31,7 @@ export const VehicleCard = memo(function VehicleCard({ summary }: { summary: Veh
         <Column gap="xs">
           <Row gap="md" wraps>
             <IconTile icon={VEHICLE_ICONS[vehicle.type]} />
-            <Column gap="none" style={styles.name}>
+            <Column gap="none" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
               <Text variant="subheading">{vehicle.name}</Text>
               <Caption>
                 {joinDetails(
@@ -53,5 +57,4 @@ export const VehicleCard = memo(function VehicleCard({ summary }: { summary: Veh
   );
 });
 
-// The badge moves to its own line when it would leave the name less than flexBasis.
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1 } });

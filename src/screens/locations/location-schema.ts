@@ -32,10 +32,11 @@ export function getInitialLocationValues(
     mergeLabel: null,
     tariff: {
       isEnabled: tariff !== null,
-      basePricePerKwh: formatter.formatInput(tariff?.basePricePerKwh ?? null),
-      rates: tariff?.rates.map((rate) => ({ ...rate, pricePerKwh: formatter.formatInput(rate.pricePerKwh) })) ?? [],
+      basePricePerKwh: formatter.formatInput(tariff?.basePricePerKwh ?? null, 'price'),
+      rates:
+        tariff?.rates.map((rate) => ({ ...rate, pricePerKwh: formatter.formatInput(rate.pricePerKwh, 'price') })) ?? [],
       sessionFee: formatter.formatMoneyInput(tariff?.sessionFee ?? null),
-      feePerMinute: formatter.formatInput(tariff?.feePerMinute ?? null),
+      feePerMinute: formatter.formatInput(tariff?.feePerMinute ?? null, 'price'),
     },
   };
 }

@@ -95,7 +95,8 @@ function RideForm({ title, context }: { title: string; context: RideContext }): 
     <FormShell
       form={form}
       title={title}
-      subtitle={stored ? repeatButton : vehicle.name}
+      subtitle={stored ? undefined : vehicle.name}
+      headerAction={stored && repeatButton}
       summary={<RideSummary form={form} schema={schema} context={context} />}
       onSubmit={submitRide}
       actions={stored ? [deleteAction] : []}

@@ -28,7 +28,7 @@ export function PreferencesCard(): ReactNode {
           onChange={(distanceUnit) => runWrite(updateSettings, { distanceUnit })}
         />
       </Field>
-      <Grid>
+      <Grid minColumnWidth={150}>
         <Select
           label={t('settings.efficiencyUnit')}
           options={EFFICIENCY_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}

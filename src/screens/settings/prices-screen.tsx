@@ -26,7 +26,7 @@ export function PricesScreen(): ReactNode {
   });
   const form = useZodForm(schema, {
     currency: settings.currency,
-    defaultPricePerKwh: formatter.formatInput(settings.defaultPricePerKwh),
+    defaultPricePerKwh: formatter.formatInput(settings.defaultPricePerKwh, 'price'),
   });
 
   async function confirmCurrency(currency: string): Promise<boolean> {

@@ -2,6 +2,7 @@ import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gauge from 'lucide-react-native/icons/gauge';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ import { openScreen } from '../shared/routes';
 const MENU_ITEMS = [
   { name: 'readings', icon: Gauge },
   { name: 'battery', icon: BatteryMedium },
+  { name: 'statement', icon: ReceiptText },
   { name: 'ownership', icon: KeyRound },
 ] as const;
 

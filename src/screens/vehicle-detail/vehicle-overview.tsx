@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Gauge from 'lucide-react-native/icons/gauge';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Button } from '@/ui/button';
 import { Card, Divider } from '@/ui/card';
 import { Stat, StatRow } from '@/ui/figures';
 import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Caption } from '@/ui/text';
 
 import { BatterySummary } from '../shared/battery-summary';
@@ -23,6 +25,7 @@ export function VehicleOverview({ detail }: { detail: VehicleDetail }): ReactNod
   const vehicleId = vehicle.id;
   return (
     <>
+      {vehicle.isArchived && <Notice message={t('vehicle.archivedNotice')} icon={Archive} tone="warning" />}
       <Card aria-label={t('vehicle.overview')} style={styles.card}>
         <BatterySummary summary={detail} />
         <StatRow>
