@@ -45,7 +45,7 @@ export function Screen({ title, subtitle, kind, actions, children }: ScreenProps
         <Row gap="xs" style={[styles.titleRow, kind !== 'tab' && { flexBasis: MIN_TITLE_ROW_WIDTH * fontScale }]}>
           {kind === 'detail' && <IconButton label={t('common.back')} icon={ChevronLeft} onPress={closeScreen} />}
           {kind === 'modal' && <IconButton label={t('common.close')} icon={X} onPress={closeScreen} />}
-          <Text variant={kind === 'tab' ? 'title' : 'subheading'} role="heading" numberOfLines={2}>
+          <Text variant={kind === 'tab' ? 'title' : 'subheading'} role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -1,18 +1,14 @@
-import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { MAX_NOTE_LENGTH, MAX_ODOMETER_KM } from '@/domain/fields';
 import { momentSchema, type Instant, type Moment } from '@/domain/moment';
 import { convertToMoney, MAX_AMOUNT, MAX_PRICE_PER_KWH, roundPrice, type Money } from '@/domain/money';
-import type { Settings } from '@/domain/settings';
 import type { NumberKind } from '@/domain/typed-number';
 import { convertFromKm, convertToKm } from '@/domain/units';
-import type { Formatter } from '@/i18n/formatter';
 
-export interface FormEnvironment {
-  t: TFunction;
-  formatter: Formatter;
-  settings: Settings;
+import type { TextContext } from '../shared/use-text-context';
+
+export interface FormEnvironment extends TextContext {
   getNow(): Instant;
 }
 

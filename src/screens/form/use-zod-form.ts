@@ -8,12 +8,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { usePorts } from '@/state/ports';
-import { useFormatter, useSettings } from '@/state/settings';
 
+import { useTextContext } from '../shared/use-text-context';
 import type { FormEnvironment } from './field-schemas';
 
 export type Form<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
@@ -25,11 +24,9 @@ export interface Binding<Values extends FieldValues, Output, Value> {
 }
 
 export function useFormEnvironment(): FormEnvironment {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const settings = useSettings();
+  const textContext = useTextContext();
   const { getNow } = usePorts();
-  return useMemo(() => ({ t, formatter, settings, getNow }), [t, formatter, settings, getNow]);
+  return useMemo(() => ({ ...textContext, getNow }), [textContext, getNow]);
 }
 
 export function useZodForm<Values extends FieldValues, Output>(
