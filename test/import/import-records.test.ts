@@ -67,17 +67,17 @@ describe('vehicles', () => {
   const TWO_VEHICLES = ['Date,km,Vehicle', '2026-03-01,5,COMMUTER', '2026-03-02,7,Cargo'];
 
   test('the only vehicle is not asked for', async () => {
-    expect((await previewFile(logbook, ['Date,km', COMMUTE])).isSettled).toBe(true);
+    expect((await previewFile(logbook, ['Date,km', COMMUTE])).hasAllAnswers).toBe(true);
   });
 
   test('one of several vehicles is asked for', async () => {
     await addTestVehicle(logbook, { id: 'second' });
-    expect((await previewFile(logbook, ['Date,km', COMMUTE])).isSettled).toBe(false);
+    expect((await previewFile(logbook, ['Date,km', COMMUTE])).hasAllAnswers).toBe(false);
   });
 
   test('a name settles its own vehicle, and no other', async () => {
-    const { vehicleIds, isSettled } = await previewFile(logbook, TWO_VEHICLES, { originVehicleId: VEHICLE_ID });
-    expect([[...vehicleIds], isSettled]).toEqual([[['commuter', VEHICLE_ID]], false]);
+    const { vehicleIds, hasAllAnswers } = await previewFile(logbook, TWO_VEHICLES, { originVehicleId: VEHICLE_ID });
+    expect([[...vehicleIds], hasAllAnswers]).toEqual([[['commuter', VEHICLE_ID]], false]);
   });
 
   test('a vehicle can be left out', async () => {
@@ -87,7 +87,7 @@ describe('vehicles', () => {
 
   test('a new vehicle whose form was abandoned is still asked for', async () => {
     const preview = await previewFile(logbook, TWO_VEHICLES, { vehicleChoices: new Map([['cargo', 'unsaved']]) });
-    expect(preview.isSettled).toBe(false);
+    expect(preview.hasAllAnswers).toBe(false);
   });
 });
 

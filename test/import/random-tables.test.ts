@@ -1,10 +1,14 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { countBackupEntries } from '@/formats/backup/format';
 import { ImportError } from '@/formats/import/import-error';
+import { readBackupFile } from '@/logbook/backup/read-backup';
+import { countEntries } from '@/logbook/entries';
 import { importRecords } from '@/logbook/import/import-records';
 
 import { files } from '../fixtures/import/expected.json';
+import { createPickedFile, exportBackup } from '../safety/support/harness';
 import { addTestVehicle, createTestLogbook, VEHICLE_ID } from '../support/logbook';
 import { previewFile, readExample, readExampleText } from './support';
 
@@ -66,7 +70,7 @@ const anyCell = fc.oneof(
   { weight: 1, arbitrary: dateCell },
 );
 
-/** Refusing `content` is fine. Otherwise every record of the preview must be stored, which validates it. */
+/** Refusing `content` is fine. Otherwise every record of the preview must be stored, and pass the backup reader. */
 async function expectImportOrRefusal(content) {
   const logbook = createTestLogbook();
   await addTestVehicle(logbook);
@@ -75,6 +79,8 @@ async function expectImportOrRefusal(content) {
   const vehicleIds = new Map([...preview.findings.vehicles.keys()].map((key) => [key, VEHICLE_ID]));
   const { recordCount } = await importRecords(logbook, { records: preview.records, vehicleIds });
   expect(recordCount).toBe(preview.records.length);
+  const backup = await readBackupFile(createPickedFile(await exportBackup({ logbook })));
+  expect(countBackupEntries(backup.tables)).toBe(await logbook.runRead(countEntries));
 }
 
 test('a random table is imported or refused', () => {

@@ -24,15 +24,15 @@ export interface ImportRequest {
 export interface ImportPreview extends ImportPlan {
   findings: Findings;
   /** False while a question has no answer, and the rest of the preview is provisional. */
-  isSettled: boolean;
+  hasAllAnswers: boolean;
   /** The `records` that importing would add. */
   newRecords: ImportRecord[];
   summary: ImportSummary;
   skipped: SkippedRow[];
 }
 
-/** Settles a vehicle by its name, by where the import was started, or because there is only one. */
-function findObviousVehicle(
+/** Infers a vehicle from where the import was started, from its name, or from being the only one. */
+function inferVehicle(
   { key, label }: FileVehicle,
   isOnlyInFile: boolean,
   vehicles: Vehicle[],
@@ -45,7 +45,7 @@ function findObviousVehicle(
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
-/** A file vehicle that is not settled has no entry in the result. */
+/** A file vehicle that is neither chosen nor inferred has no entry in the result. */
 function assignVehicles(fileVehicles: FileVehicle[], vehicles: Vehicle[], request: ImportRequest): VehicleIds {
   const vehicleIds = new Map<string, string | null>();
   for (const fileVehicle of fileVehicles) {
@@ -53,7 +53,7 @@ function assignVehicles(fileVehicles: FileVehicle[], vehicles: Vehicle[], reques
     // The id of a new vehicle is chosen before its form is saved, and the form can be abandoned.
     const vehicle =
       vehicles.find(({ id }) => id === choice) ??
-      findObviousVehicle(fileVehicle, fileVehicles.length === 1, vehicles, request.originVehicleId);
+      inferVehicle(fileVehicle, fileVehicles.length === 1, vehicles, request.originVehicleId);
     if (choice === null) vehicleIds.set(fileVehicle.key, null);
     else if (vehicle) vehicleIds.set(fileVehicle.key, vehicle.id);
   }
@@ -89,7 +89,7 @@ export async function previewImport(
     records,
     vehicleIds,
     findings,
-    isSettled: vehicleIds.size === findings.vehicles.size && listOpenQuestions(findings, answers).length === 0,
+    hasAllAnswers: vehicleIds.size === findings.vehicles.size && listOpenQuestions(findings, answers).length === 0,
     newRecords,
     summary: summarizeRecords(newRecords, currency),
     skipped,

@@ -81,10 +81,10 @@ export function ImportFooter({ result, fraction, rates }: ImportFooterProps): Re
     <>
       {isFetching && fraction > 0 && <Meter fraction={fraction} />}
       {fontScale <= MAX_TOTALS_FONT_SCALE && <LiveTotals preview={preview} />}
-      {!preview.isSettled && <Caption>{t('importing.answerFirst')}</Caption>}
+      {!preview.hasAllAnswers && <Caption>{t('importing.answerFirst')}</Caption>}
       <Button
         label={recordCount === 0 ? t('importing.nothingNew') : t('importing.submit', getCountOptions(recordCount))}
-        isDisabled={isFetching || !preview.isSettled || hasInvalidRate || recordCount === 0}
+        isDisabled={isFetching || !preview.hasAllAnswers || hasInvalidRate || recordCount === 0}
         onPress={() => submitImport(preview)}
       />
     </>

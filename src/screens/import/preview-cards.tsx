@@ -37,7 +37,7 @@ export function TotalsCard({ preview }: { preview: ImportPreview }): ReactNode {
           </Stat>
         ))}
       </StatRow>
-      {!preview.isSettled && <Caption>{t('importPreview.provisional')}</Caption>}
+      {!preview.hasAllAnswers && <Caption>{t('importPreview.provisional')}</Caption>}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import type { ImportPreview } from '@/logbook/import/preview-import';
 import { usePorts } from '@/state/ports';
 import type { Option } from '@/ui/choice';
 import { Select } from '@/ui/select';
+import { waitForSheetTransition } from '@/ui/sheet';
 
 import { getVehicleOptions } from '../shared/options';
 import { openScreen } from '../shared/routes';
@@ -42,11 +43,13 @@ export function VehicleQuestions({ preview, vehicles, onChange }: VehicleQuestio
     return preview.vehicleIds.has(key) ? (preview.vehicleIds.get(key) ?? NO_VEHICLE) : null;
   }
 
-  function chooseVehicle({ key, label, capacityKwh }: FileVehicle, value: string): void {
+  async function chooseVehicle({ key, label, capacityKwh }: FileVehicle, value: string): Promise<void> {
     if (value !== NEW_VEHICLE) return onChange(key, value === NO_VEHICLE ? null : value);
     const newId = createId();
     onChange(key, newId);
     const name = label === null || label.includes(VIN_MASK) ? '' : label;
+    // The form is a modal too, so the select's sheet must close first.
+    await waitForSheetTransition();
     openScreen('/vehicle-form', { newId, name, capacityKwh: String(capacityKwh ?? '') });
   }
 

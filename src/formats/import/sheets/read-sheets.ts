@@ -12,7 +12,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const WORKBOOK_ENTRY = 'xl/workbook.xml';
 const WORKBOOK_PART = /\.(?:xml|rels)$/;
 const TABLE_FILE = /\.(?:csv|tsv|txt|xlsx)$/i;
-// macOS adds a hidden twin of each file to an archive.
+// macOS adds a hidden AppleDouble file for each entry of an archive.
 const HIDDEN_FILE = /(?:^|\/)\.[^/]*$/;
 
 function isZip(bytes: Uint8Array): boolean {
