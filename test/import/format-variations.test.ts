@@ -137,6 +137,14 @@ describe('Drivvo', () => {
     expect(record).toMatchObject({ energyKwh: 20, cost: 6 });
   });
 
+  test('reads the columns of the first fuel on either side of its name', async () => {
+    const record = await readFirstRecord([
+      'Odometer (km),Date,Total cost,Fuel,Volume',
+      '1000,2026-03-01,6,Electric,20',
+    ]);
+    expect(record).toMatchObject({ energyKwh: 20, cost: 6 });
+  });
+
   test('reads the second fuel of a plug-in hybrid', async () => {
     const result = await dryRun([
       'Odometer (km),Date,Fuel,Total cost,Volume,Second fuel,Total cost,Volume',

@@ -21,8 +21,9 @@ function selectFuelColumn(names: string): ColumnSelector {
   return (headers, rows) => {
     const fuelIndexes = findColumns(headers, FUEL_NAMES);
     const isElectric = (index: number): boolean => rows.some(({ cells }) => isElectricity(String(cells[index])));
-    const startIndex = fuelIndexes.find(isElectric) ?? fuelIndexes[0] ?? 0;
-    const endIndex = fuelIndexes.find((index) => index > startIndex);
+    const fuelNumber = Math.max(0, fuelIndexes.findIndex(isElectric));
+    const startIndex = fuelNumber === 0 ? 0 : (fuelIndexes[fuelNumber] ?? 0);
+    const endIndex = fuelIndexes[fuelNumber + 1];
     const [offset] = findColumns(headers.slice(startIndex, endIndex), names);
     return offset === undefined ? -1 : startIndex + offset;
   };
