@@ -31,6 +31,7 @@ function ExpenseForm({ title, context }: { title: string; context: ExpenseContex
   const schema = useMemo(() => createExpenseSchema(environment), [environment]);
   const form = useZodForm(schema, { ...getPaymentValues(stored, formatter), vehicleId, moment: null, frequency: null });
   const { control } = form;
+  const onlyVehicle = vehicles.length === 1 ? vehicles[0] : undefined;
 
   async function submitExpense(output: ExpenseOutput): Promise<boolean> {
     if (!(await runWrite(saveExpense, { ...output, id }))) return false;
@@ -39,11 +40,17 @@ function ExpenseForm({ title, context }: { title: string; context: ExpenseContex
   }
 
   return (
-    <FormShell form={form} title={title} onSubmit={submitExpense} actions={stored ? [deleteAction] : []}>
+    <FormShell
+      form={form}
+      title={title}
+      subtitle={onlyVehicle?.name}
+      onSubmit={submitExpense}
+      actions={stored ? [deleteAction] : []}
+    >
       <FormProvider {...form}>
         <PaymentFields dateInput={<DayInput control={control} name="moment" stored={stored} />} autoFocus={!stored} />
       </FormProvider>
-      {vehicles.length > 1 && (
+      {!onlyVehicle && (
         <ChoiceInput
           control={control}
           name="vehicleId"

@@ -11,6 +11,7 @@ import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { MIN_TOUCH_SIZE } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 interface CalendarStepperProps {
   period: CalendarPeriod;
@@ -23,12 +24,14 @@ export function CalendarStepper({ period, today, onChange }: CalendarStepperProp
   const { t } = useTranslation();
   const { formatDate, formatMonth } = useFormatter();
   const { kind, date } = period;
+  const periodName = kind === 'month' ? formatMonth(getMonthKey(date)) : formatDate(date, { year: 'numeric' });
+  useAnnouncement(periodName);
   const shiftPeriod = (offset: number): void => onChange({ kind, date: getCalendarStart(period, offset) });
   return (
     <Row justify="space-between">
       <IconButton label={t(`period.previous.${kind}`)} icon={ChevronLeft} onPress={() => shiftPeriod(-1)} />
       <Text variant="subheading" align="center" aria-live="polite">
-        {kind === 'month' ? formatMonth(getMonthKey(date)) : formatDate(date, { year: 'numeric' })}
+        {periodName}
       </Text>
       <View style={styles.buttonSlot}>
         {getCalendarStart(period, 1) <= today && (

@@ -10,6 +10,7 @@ import { HeroFigure } from '@/ui/figures';
 import { Column } from '@/ui/layout';
 import { Meter } from '@/ui/meter';
 import { Caption, Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useRangeFormatter } from '../shared/use-range-formatter';
 
@@ -35,6 +36,7 @@ export function EstimateCard({ estimate, learned, batteryPct }: EstimateCardProp
   const rangeKm = batteryPct === null ? null : getRangeKm(estimate, batteryPct);
   const span = getRangeSpan(estimate, batteryPct ?? 0);
   const fullSpan = getRangeSpan(estimate, 100);
+  useAnnouncement(rangeKm === null ? undefined : formatRange(rangeKm));
   return (
     <Card aria-label={t('range.estimated')}>
       <Column gap="sm">

@@ -3,6 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useMemo, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { estimateRange } from '@/domain/range/model';
@@ -23,7 +24,7 @@ import { createRangeSchema, type RangeQuery, type RangeValues } from './range-sc
 import { TripVerdict } from './trip-verdict';
 
 /** Keeps the trip verdict, which is below the focused field, above the keyboard. */
-const KEYBOARD_OFFSET = 120;
+const KEYBOARD_OFFSET = 170;
 
 export function RangeCalculator({ context }: { context: RangeContext }): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +58,8 @@ export function RangeCalculator({ context }: { context: RangeContext }): ReactNo
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      // The decimal pad on iOS has no return key, and this screen has no Save to close it.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={contentStyle}
     >
       <EstimateCard estimate={headline} learned={model.learned} batteryPct={batteryPct} />
@@ -71,7 +74,13 @@ export function RangeCalculator({ context }: { context: RangeContext }): ReactNo
         <NumberInput control={control} name="tripKm" label={t('range.trip')} isOptional unit={formatter.distanceUnit} />
       </BatteryGrid>
       {batteryPct !== null && tripKm > 0 && (
-        <TripVerdict estimate={headline} batteryPct={batteryPct} distanceKm={tripKm} price={price} />
+        <TripVerdict
+          estimate={headline}
+          batteryPct={batteryPct}
+          distanceKm={tripKm}
+          price={price}
+          gaugeBars={gaugeBars}
+        />
       )}
       <ChoiceInput
         control={control}

@@ -4,13 +4,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { convertPctToBars, getRequiredBars } from '@/domain/gauge';
 import { getRangeKm, type RangeEstimate } from '@/domain/range/estimate';
-import { getChargingCost, planTrip, type ChargingPrice } from '@/domain/range/trip';
+import { getChargingCost, planTrip, type ChargingPrice, type TripPlan } from '@/domain/range/trip';
 import { roundDown } from '@/domain/rounding';
 import { useFormatter } from '@/state/settings';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useRangeFormatter } from '../shared/use-range-formatter';
 
@@ -26,18 +28,29 @@ interface TripVerdictProps {
   batteryPct: number;
   distanceKm: number;
   price: ChargingPrice | null;
+  gaugeBars: number | null;
 }
 
-export function TripVerdict({ estimate, batteryPct, distanceKm, price }: TripVerdictProps): ReactNode {
+function PlanNotice({
+  plan,
+  estimate,
+  batteryPct,
+  price,
+  gaugeBars,
+}: TripVerdictProps & { plan: TripPlan }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatPercent, formatPrice } = useFormatter();
   const { formatRange } = useRangeFormatter();
-  const plan = planTrip(estimate, batteryPct, distanceKm);
-  if (plan === null) return null;
   const { verdict, usedPct, arrivalPct, requiredPct } = plan;
 
+  function formatLevel(levelPct: number, getBars: typeof convertPctToBars): string {
+    const level = formatPercent(levelPct);
+    if (gaugeBars === null) return level;
+    return t('range.levelWithBars', { level, bars: getBars(levelPct, gaugeBars), total: gaugeBars });
+  }
+
   function describeCharge(): string {
-    const level = formatPercent(requiredPct);
+    const level = formatLevel(requiredPct, getRequiredBars);
     if (verdict === 'reachable') return t('range.noChargeNeeded', { level });
     if (requiredPct > 100) return t('range.needsStop');
     if (price === null) return t('range.chargeTo', { level });
@@ -53,7 +66,8 @@ export function TripVerdict({ estimate, batteryPct, distanceKm, price }: TripVer
   const message =
     verdict === 'unreachable'
       ? t('range.verdicts.unreachable', { distance: formatRange(getRangeKm(estimate, batteryPct)) })
-      : t(`range.verdicts.${verdict}`, { level: formatPercent(roundDown(arrivalPct)) });
+      : t(`range.verdicts.${verdict}`, { level: formatLevel(roundDown(arrivalPct), convertPctToBars) });
+  useAnnouncement(message);
   return (
     <Column role="group" aria-label={t('range.tripResult')}>
       <Notice message={message} {...APPEARANCES[verdict]}>
@@ -64,4 +78,9 @@ export function TripVerdict({ estimate, batteryPct, distanceKm, price }: TripVer
       </Notice>
     </Column>
   );
+}
+
+export function TripVerdict(props: TripVerdictProps): ReactNode {
+  const plan = planTrip(props.estimate, props.batteryPct, props.distanceKm);
+  return plan && <PlanNotice {...props} plan={plan} />;
 }
