@@ -108,13 +108,16 @@ test.each([
   expect(plans.filter(isUnbounded)).toEqual([]);
 });
 
-test.each(['rides', 'charges', 'readings'].flatMap((table) => [`${table}WithOdometer`, `${table}WithLevel`]))(
-  'the Garage skips blank values through the index %s',
-  async (indexName) => {
-    const plans = await explainStatements(() => readGarage(logbook));
-    expect(plans.flatMap((plan) => plan.steps)).toContainEqual(expect.stringContaining(indexName));
-  },
-);
+test.each([
+  ['the Garage', () => readGarage(logbook)],
+  ['a form', () => readReadingContext(logbook, KEY)],
+])('%s finds the latest odometer and level through the indexes of known values', async (_, operation) => {
+  const planText = (await explainStatements(operation)).flatMap((plan) => plan.steps).join();
+  for (const table of ['rides', 'charges', 'readings']) {
+    expect(planText).toContain(`${table}WithOdometer`);
+    expect(planText).toContain(`${table}WithLevel`);
+  }
+});
 
 test.each([
   ['a filter without an index', { where: { note: 'Detour' } }],

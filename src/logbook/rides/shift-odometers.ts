@@ -9,7 +9,7 @@ import { roundKm } from '@/domain/units';
 
 import type { Logbook } from '../logbook';
 import type { Filter, Reader } from '../repository';
-import { hasRows, matchRange } from '../rows';
+import { INDEXED_EVENT_COLUMNS, matchRange, NEWEST_FIRST } from '../rows';
 import { loadVehicleState } from '../timeline/load-state';
 import type { Undo } from '../undo';
 
@@ -30,15 +30,19 @@ async function loadChainedEvents(
   position: TimelineEvent,
   anchorKm: number,
 ): Promise<TimelineEvent[]> {
+  const [last] = await reader.listRows('timeline', {
+    columns: INDEXED_EVENT_COLUMNS,
+    where: { vehicleId: position.vehicleId, odometerKm: { not: null } },
+    ...NEWEST_FIRST,
+    limit: 1,
+  });
   let events = [position];
   let range = { from: position.localDate, to: addDays(position.localDate, FIRST_READ_DAY_COUNT) };
   for (;;) {
     const rows = await reader.listRows('timeline', { where: { ...where, localDate: matchRange(range) } });
     events = sortTimeline(events.concat(rows));
     const chain = findEventChain(events.slice(events.indexOf(position) + 1), anchorKm);
-    if (chain.isComplete || !(await hasRows(reader, 'timeline', { ...where, localDate: { gt: range.to } }))) {
-      return chain.events;
-    }
+    if (chain.isComplete || !last || last.localDate <= range.to) return chain.events;
     range = { from: addDays(range.to, 1), to: addDays(range.to, 2 * countDays(range)) };
   }
 }

@@ -9,9 +9,6 @@ import { deriveVehicleState, type VehicleState } from '@/domain/timeline/state';
 import type { Filter, Reader } from '../repository';
 import { INDEXED_EVENT_COLUMNS, matchRange, NEWEST_FIRST } from '../rows';
 
-/** The position of an entry that is being added or edited. Its stored version, if any, is ignored. */
-export type EntryPosition = TimelinePosition & { id: string };
-
 const HAS_ODOMETER: Filter<TimelineEvent> = { odometerKm: { not: null }, kind: { not: 'job' } };
 const HAS_BATTERY: Filter<TimelineEvent> = { batteryPct: { not: null } };
 
@@ -77,9 +74,10 @@ function findSkippedRanges(dates: readonly LocalDate[], fromDate: LocalDate = AL
 export async function loadVehicleState(
   reader: Reader,
   vehicleId: string,
-  position?: EntryPosition,
+  position?: TimelinePosition,
 ): Promise<VehicleState> {
-  const scope = { vehicleId, id: position && { not: position.id } };
+  // The stored version of an edited entry is excluded by its sequence, which the indexes hold, unlike its id.
+  const scope = { vehicleId, sequence: { not: position?.sequence } };
   // Across time zones, an earlier instant can have the next local date.
   const nearbyDates = position ? [-1, 0, 1].map((offset) => addDays(position.localDate, offset)) : [];
   const [beforeDate] = nearbyDates;
