@@ -34,6 +34,8 @@ export interface ListQuery<Row> extends Selection<Row> {
   limit?: number;
 }
 
+type ListRow<Row, Key extends keyof Row> = [Key] extends [never] ? Row : Pick<Row, Key>;
+
 /** `count` counts non-null values. `count` and `sum` are 0 over no values, and `min` and `max` are null. */
 export type Measure<Row> = readonly [
   operation: 'count' | 'sum' | 'min' | 'max',
@@ -54,12 +56,11 @@ type AggregateRow<Row, Group extends Column<Row>, Measures extends Record<string
 };
 
 export interface Reader {
-  /** Reads only `columns`, so that an index that holds them can answer alone. */
-  listRows<Name extends SourceName, Key extends Column<Sources[Name]>>(
+  /** With `columns` it reads only those, so that an index that holds them can answer alone. */
+  listRows<Name extends SourceName, Key extends Column<Sources[Name]> = never>(
     source: Name,
-    query: ListQuery<Sources[Name]> & { columns: readonly Key[] },
-  ): Promise<Pick<Sources[Name], Key>[]>;
-  listRows<Name extends SourceName>(source: Name, query?: ListQuery<Sources[Name]>): Promise<Sources[Name][]>;
+    query?: ListQuery<Sources[Name]> & { columns?: readonly Key[] },
+  ): Promise<ListRow<Sources[Name], NoInfer<Key>>[]>;
   aggregateRows<
     Name extends SourceName,
     const Measures extends Record<string, Measure<Sources[Name]>>,

@@ -1,4 +1,4 @@
-import type { ListQuery, Repository, SourceName, Writer } from '@/logbook/repository';
+import type { Repository, Writer } from '@/logbook/repository';
 
 import { decodeRows } from './columns';
 import type { SqlDriver, SqlRow } from './driver';
@@ -13,8 +13,7 @@ const UPSERT_BATCH_SIZE = 2000;
 export function createWriter(driver: SqlDriver): Writer {
   const runStatement = ({ sql, parameters }: Statement): Promise<SqlRow[]> => driver.runStatement(sql, parameters);
   return {
-    listRows: async <Row>(source: SourceName, query: ListQuery<Row> = {}) =>
-      decodeRows<Row>(source, await runStatement(buildSelect(source, query))),
+    listRows: async (source, query = {}) => decodeRows(source, await runStatement(buildSelect(source, query))),
     aggregateRows: async (source, query) => decodeRows(source, await runStatement(buildAggregate(source, query))),
     async putRows(table, rows) {
       for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
