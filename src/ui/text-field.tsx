@@ -26,6 +26,7 @@ export function TextField({
   unit,
   icon,
   focusAccessory,
+  selectTextOnFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -54,6 +55,8 @@ export function TextField({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           {...inputProps}
+          // Android selects the text again at the first layout with the focus, so the next key would replace it.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -1,6 +1,6 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 
-export const LIGHT_COLORS = {
+const LIGHT_COLORS = {
   background: '#F3F6F4',
   surface: '#FFFFFF',
   sunken: '#E7EDE9',
