@@ -20,6 +20,13 @@ async function typeIntoFocused(app, label, digits) {
   await app.page.keyboard.type(digits);
 }
 
+/** Unlike `page.goBack`, this does not wait for the navigation, which the discard guard cancels. */
+async function pressBackButton(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await devTools.send('Page.getNavigationHistory');
+  await devTools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test.describe('from the Garage', () => {
   test.beforeEach(async ({ app }) => {
     await app.startFresh();
@@ -133,7 +140,7 @@ test.describe('on a vehicle with one ride', () => {
   test('leaving a changed form by the back button asks first', async ({ app, page }) => {
     await app.tapButton('Log ride');
     await app.fillForm({ Distance: '7' });
-    await page.goBack();
+    await pressBackButton(page);
     await app.answerDialog('Keep editing');
     await app.saveForm();
     await expect(app.getGroup('Odometer')).toContainText('1,227 km');
