@@ -5,9 +5,8 @@ import path from 'node:path';
 export const STORED_BACKUP = readFileSync(path.join(__dirname, '../../fixtures/version-1/backup.json'), 'utf8');
 
 export async function pickBackup(app, text) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.getRow('Restore a backup').click();
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+  await app.chooseFile(app.getRow('Restore a backup'), file);
 }
 
 export async function restoreBackup(app, text = STORED_BACKUP) {
