@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Period } from '@/domain/period';
@@ -66,29 +66,19 @@ function VehiclesCard({ statistics }: { statistics: Statistics }): ReactNode {
   );
 }
 
-const DetailCards = memo(function DetailCards({ statistics }: { statistics: Statistics }): ReactNode {
-  const { vehicles, totals } = statistics;
-  return (
-    <>
-      {vehicles.length > 1 && hasRecords(totals) && <VehiclesCard statistics={statistics} />}
-      <StatementCard statistics={statistics} />
-      <ChargingCards statistics={statistics} />
-      {totals.distanceKm > 0 && <SavingsCard statistics={statistics} />}
-    </>
-  );
-});
-
 // Memoized, so that a tap on a filter renders the cards once, when the new figures arrive.
 const StatisticsContent = memo(function StatisticsContent(props: StatisticsContentProps): ReactNode {
   const { statistics } = props;
-  // The cards below the charts are off screen, so they render in a later, interruptible pass.
-  const deferredStatistics = useDeferredValue<Statistics | null>(statistics, null);
+  const { vehicles, totals } = statistics;
   return (
     <>
       <FilterRow {...props} />
       <TotalsCard statistics={statistics} />
       <StatisticsCharts statistics={statistics} />
-      {deferredStatistics && <DetailCards statistics={deferredStatistics} />}
+      {vehicles.length > 1 && hasRecords(totals) && <VehiclesCard statistics={statistics} />}
+      <StatementCard statistics={statistics} />
+      <ChargingCards statistics={statistics} />
+      {totals.distanceKm > 0 && <SavingsCard statistics={statistics} />}
     </>
   );
 });
