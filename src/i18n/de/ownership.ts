@@ -114,7 +114,7 @@ export const expense = {
 };
 
 export const ownership = {
-  cost: 'Gesamtkosten',
+  cost: 'Kosten mit Kaufpreis',
   runningCosts: 'Laufende Kosten',
   runningHint: 'Laden, Service und alle anderen Ausgaben, wie in der Statistik. Kauf und Verkauf zählen nicht dazu.',
   perMonth: 'Pro Monat',
