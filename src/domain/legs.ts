@@ -15,7 +15,7 @@ export interface Leg extends Moment {
 }
 
 /** A leg whose energy is the drop in battery level. */
-export interface BatteryLeg extends Leg {
+interface BatteryLeg extends Leg {
   startPct: number;
   dropPct: number;
 }
