@@ -4,14 +4,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 const LOCK_TIMEOUT_MS = 1500;
 
 /** Resolves to true once this tab holds the lock, which it keeps until it closes. */
-const lockResult = new Promise<boolean>((resolve) => {
-  navigator.locks
-    .request('ev-logbook', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
-      resolve(true);
-      return new Promise(() => undefined);
-    })
-    .catch(() => resolve(false));
-});
+function requestLock(options: LockOptions): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request('ev-logbook', options, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise(() => undefined);
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+async function acquireLock(): Promise<boolean> {
+  return (await requestLock({ ifAvailable: true })) || requestLock({ signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) });
+}
+
+const lockResult = acquireLock();
 
 /** The browser gives the database file to one tab at a time. */
 export function SingleTab({ children }: { children: ReactNode }): ReactNode {

@@ -33,7 +33,7 @@ export function SampleBar(): ReactNode {
   return (
     <Row
       role="complementary"
-      justify="space-between"
+      justify="space-between" wraps
       style={{ paddingHorizontal: SPACE.lg, backgroundColor: colors.accentTint }}
     >
       <Caption>Browser preview</Caption>
