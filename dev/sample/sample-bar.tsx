@@ -33,7 +33,8 @@ export function SampleBar(): ReactNode {
   return (
     <Row
       role="complementary"
-      justify="space-between" wraps
+      justify="space-between"
+      wraps
       style={{ paddingHorizontal: SPACE.lg, backgroundColor: colors.accentTint }}
     >
       <Caption>Browser preview</Caption>

@@ -107,6 +107,11 @@ describe.each([
     expect(await listRideIds({ search: { text, columns: ['note'] } })).toEqual(expectedIds);
   });
 
+  test('only the requested columns are read', async () => {
+    const rows = await readRows(logbook, 'rides', { where: { id: 'a' }, columns: ['distanceKm', 'hasWindOrRain'] });
+    expect(rows).toEqual([{ distanceKm: 10, hasWindOrRain: true }]);
+  });
+
   test('a cursor continues where the previous page ended', async () => {
     const firstPage = await readRows(logbook, 'rides', { ...NEWEST_FIRST, limit: 2 });
     expect(firstPage.map((ride) => ride.id)).toEqual(['c', 'b']);

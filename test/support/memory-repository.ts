@@ -28,6 +28,7 @@ const AGGREGATES = {
 };
 
 const cloneRow = (row) => JSON.parse(JSON.stringify(row));
+const pickColumns = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
 
 function matchesFilter(row, filter = {}) {
   return Object.entries(filter).every(([column, condition]) => {
@@ -76,10 +77,13 @@ function createWriter(tables) {
 
   return {
     async listRows(source, query = {}) {
-      const { orderBy = [], isDescending, after, limit } = query;
+      const { orderBy = [], isDescending, after, limit, columns } = query;
       const compareInOrder = (left, right) => compareRows(left, right, orderBy) * (isDescending ? -1 : 1);
       const rows = selectRows(source, query).filter((row) => !after || compareInOrder(row, after) > 0);
-      return rows.sort(compareInOrder).slice(0, limit).map(cloneRow);
+      return rows
+        .sort(compareInOrder)
+        .slice(0, limit)
+        .map((row) => cloneRow(columns ? pickColumns(row, columns) : row));
     },
 
     async aggregateRows(source, query) {
@@ -87,7 +91,7 @@ function createWriter(tables) {
       const rows = selectRows(source, query).sort((left, right) => compareRows(left, right, columns));
       const groups = columns.length > 0 ? [...groupBy(rows, (row) => JSON.stringify(row, columns)).values()] : [rows];
       return groups.map((group) => {
-        const result = Object.fromEntries(columns.map((column) => [column, group[0][column]]));
+        const result = pickColumns(group[0], columns);
         for (const [name, [operation, column, where]] of Object.entries(measures)) {
           const measuredRows = group.filter((row) => row[column] !== null && matchesFilter(row, where));
           result[name] = AGGREGATES[operation](measuredRows.map((row) => row[column]));
