@@ -60,8 +60,8 @@ describe('the savings form', () => {
   const BLANK_VALUES = { kind: 'fuel', consumption: '', fuelPrice: '', costPerDistance: '' };
   const inMiles = createTestFormatting({ distanceUnit: 'mi' });
   const MILE_CASES = [
-    ['US', { consumption: '30', fuelPrice: '3.6' }, 0.12],
-    ['GB', { consumption: '45.46', fuelPrice: '1.5' }, 0.15],
+    ['US', { consumption: '30', fuelPrice: '3.60' }, 0.12],
+    ['GB', { consumption: '45.46', fuelPrice: '1.50' }, 0.15],
     ['GB', { kind: 'rate', costPerDistance: '0.45' }, 0.45],
   ];
 

@@ -30,8 +30,11 @@ export function getInitialSavingsValues(
     consumption: formatter.formatInput(
       fuel && roundHalfUp(convertFuelConsumption(fuel.litresPer100Km, units), CONSUMPTION_DIGITS),
     ),
-    fuelPrice: formatter.formatInput(fuel && roundPrice(fuel.pricePerLitre * LITRES_PER_PRICE_UNIT[units])),
-    costPerDistance: formatter.formatInput(rate && roundPrice(rate.costPerKm * KM_PER_UNIT[formatter.distanceUnit])),
+    fuelPrice: formatter.formatInput(fuel && roundPrice(fuel.pricePerLitre * LITRES_PER_PRICE_UNIT[units]), 'price'),
+    costPerDistance: formatter.formatInput(
+      rate && roundPrice(rate.costPerKm * KM_PER_UNIT[formatter.distanceUnit]),
+      'price',
+    ),
   };
 }
 
