@@ -45,5 +45,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   testTimeout: 180_000,
 };

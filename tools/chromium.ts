@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+// The headless shell opens a page much sooner than the full browser does.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
@@ -14,8 +15,11 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  // Charts need WebGL, which SwiftShader provides on a machine with no GPU.
-  return { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader', '--disable-quic'] };
+  // Charts need WebGL, which SwiftShader provides on a machine with no GPU. Compositing is quicker without it.
+  return {
+    executablePath: findChromium(),
+    args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-quic'],
+  };
 }
 
 export const PHONE_CONTEXT = {

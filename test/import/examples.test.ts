@@ -4,7 +4,7 @@ import { importRecords } from '@/logbook/import/import-records';
 
 import { files } from '../fixtures/import/expected.json';
 import { addTestVehicle, createTestLogbook, readRows, VEHICLE_ID } from '../support/logbook';
-import { dryRun, listQuestionIds, listReasons, NOW, previewFile, readExample } from './support';
+import { importContent, listQuestionIds, listReasons, NOW, previewFile, readExample } from './support';
 
 const MILE_FILES = ['lubelogger-gas.csv', 'lubelogger-odometer.csv'];
 
@@ -28,7 +28,7 @@ describe.each(Object.entries(files))('%s', (name, { records: expected }) => {
   const answers = { distanceUnit: MILE_FILES.includes(name) ? 'mi' : 'km' };
   let result;
   beforeAll(async () => {
-    result = await dryRun(readExample(name), answers);
+    result = await importContent(readExample(name), answers);
   });
 
   test('is recognised', () => {
@@ -68,7 +68,7 @@ describe.each(Object.entries(files))('%s', (name, { records: expected }) => {
 
   test('asks only what the file does not settle', async () => {
     const expectedIds = Object.keys(QUESTIONS).filter((id) => QUESTIONS[id].test(name));
-    expect(listQuestionIds(await dryRun(readExample(name)))).toEqual(expectedIds);
+    expect(listQuestionIds(await importContent(readExample(name)))).toEqual(expectedIds);
   });
 
   test('is stored as valid rows without personal data, and only once', async () => {
@@ -91,7 +91,7 @@ test.each(Object.entries(files).filter(([name]) => !name.startsWith('strava')))(
   '%s keeps its dates as written',
   async (name, { records: expected }) => {
     const { firstDate, lastDate } = Object.values(expected)[0];
-    const { records } = await dryRun(readExample(name));
+    const { records } = await importContent(readExample(name));
     expect([records[0].localDate, records.at(-1).localDate]).toEqual([firstDate, lastDate]);
   },
 );

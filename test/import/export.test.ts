@@ -14,7 +14,7 @@ import {
   readRows,
   VEHICLE_ID,
 } from '../support/logbook';
-import { dryRun, importFile } from './support';
+import { importContent, importFile } from './support';
 
 const EVERYTHING = { vehicleId: null, period: { kind: 'all' }, tables: ENTRY_TABLE_NAMES, decimalMark: '.' };
 
@@ -107,7 +107,7 @@ describe.each([
   });
 
   test('an export raises no question', async () => {
-    expect(await dryRun(archive)).toMatchObject({ format: 'ev-logbook', questions: [] });
+    expect(await importContent(archive)).toMatchObject({ format: 'ev-logbook', questions: [] });
   });
 
   test('an export adds nothing to its own logbook', async () => {
@@ -134,12 +134,12 @@ test('only the chosen vehicle and period are exported', async () => {
   await addTestVehicle(logbook, { id: 'second' });
   await logRide(logbook, { vehicleId: 'second', distanceKm: 50 });
   const archive = await exportBytes(logbook, { vehicleId: VEHICLE_ID, period: { kind: 'days30' } });
-  expect((await dryRun(archive)).records).toMatchObject([{ distanceKm: 9 }]);
+  expect((await importContent(archive)).records).toMatchObject([{ distanceKm: 9 }]);
 });
 
 test('two vehicles with one name stay apart', async () => {
   const logbook = await createLogbook({}, { odometerKm: 10 });
   await addTestVehicle(logbook, { id: 'second' });
-  const { questions } = await dryRun(await exportBytes(logbook));
+  const { questions } = await importContent(await exportBytes(logbook));
   expect(questions).toEqual([{ id: 'vehicle', vehicles: ['Commuter', 'Commuter (2)'] }]);
 });

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { createZip, dryRun, listReasons, readExample, readExampleRows, readFirstRecord } from './support';
+import { createZip, importContent, listReasons, readExample, readExampleRows, readFirstRecord } from './support';
 import { createWorkbook } from './workbook';
 
 const EXAMPLES = ['evcc-de.csv', 'myskoda-trips.csv', 'sheet-uk-charges.csv', 'teslamate-charges.csv'];
@@ -30,28 +30,28 @@ function omitLines({ records, skipped, ...result }) {
 
 test.each(Object.entries(REWRITES))('%s: the result is unchanged', async (_name, rewriteRows) => {
   for (const example of EXAMPLES) {
-    const expected = omitLines(await dryRun(readExample(example)));
-    expect(omitLines(await dryRun(rewriteRows(readExampleRows(example))))).toEqual(expected);
+    const expected = omitLines(await importContent(readExample(example)));
+    expect(omitLines(await importContent(rewriteRows(readExampleRows(example))))).toEqual(expected);
   }
 });
 
 test('a row of units below the header is part of the header', async () => {
-  const result = await dryRun(['Date,Distance,Energy', ',mi,Wh', '2026-03-01,10,200']);
+  const result = await importContent(['Date,Distance,Energy', ',mi,Wh', '2026-03-01,10,200']);
   expect(result).toMatchObject({ rides: { rows: 1, km: 16.09344, kwh: 0.2 }, questions: [], skipped: [] });
 });
 
 test('a second table below the first is read with its own header', async () => {
-  const result = await dryRun(['Date,km', '2026-03-01,10', '', 'Date,kWh,Cost', '2026-03-02,30,9']);
+  const result = await importContent(['Date,km', '2026-03-01,10', '', 'Date,kWh,Cost', '2026-03-02,30,9']);
   expect(result).toMatchObject({ rides: { rows: 1, km: 10 }, charges: { rows: 1, kwh: 30 }, skipped: [] });
 });
 
 test('a line number counts the line breaks within earlier cells', async () => {
-  const { skipped } = await dryRun(['Date,km,Note', '2026-03-01,10,"two', 'lines"', '', '2026-03-02,0,']);
+  const { skipped } = await importContent(['Date,km,Note', '2026-03-01,10,"two', 'lines"', '', '2026-03-02,0,']);
   expect(skipped).toEqual([{ line: 5, reason: 'noDistance' }]);
 });
 
 test('a row with an unquoted delimiter is skipped, not misread', async () => {
-  expect(listReasons(await dryRun(['Date,kWh,Cost', '2026-03-01,12.5,3', '2026-03-02,12,5,3']))).toEqual([
+  expect(listReasons(await importContent(['Date,kWh,Cost', '2026-03-01,12.5,3', '2026-03-02,12,5,3']))).toEqual([
     'extraCells',
   ]);
 });
@@ -96,7 +96,7 @@ describe('a workbook', () => {
         ['2026-03-02', 'New bell', 8],
       ],
     });
-    expect((await dryRun(workbook)).records.map((record) => record.kind)).toEqual(['ride', 'job']);
+    expect((await importContent(workbook)).records.map((record) => record.kind)).toEqual(['ride', 'job']);
   });
 });
 
@@ -105,7 +105,7 @@ test('overlapping exports in one ZIP are read once', async () => {
     'march.csv': ['Date,km', '2026-03-30,10', '2026-03-31,11'],
     'april.csv': ['Date,km', '2026-03-31,11', '2026-04-01,12'],
   });
-  expect(await dryRun(archive)).toMatchObject({
+  expect(await importContent(archive)).toMatchObject({
     rides: { rows: 3, km: 33 },
     skipped: [{ sheet: 'april.csv', line: 2, reason: 'duplicate' }],
   });

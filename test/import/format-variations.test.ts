@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import {
   createZip,
-  dryRun,
+  importContent,
   listQuestionIds,
   listReasons,
   readExampleRows,
@@ -24,7 +24,9 @@ describe('evcc', () => {
     'Created,Charging point,Energy (kWh),SoC start (%),SoC end (%),Added range (km),Reference Price/kWh,Cost,Price/kWh',
     'Startzeit,Ladepunkt,Energie (kWh),Ladestand Start (%),Ladestand Ende (%),Reichweite (km),Reference Price/kWh,Kosten,Preis/kWh',
   ])('reads the 2026 columns: %s', async (header) => {
-    expect(await dryRun([header, '2026-08-03 08:27:10,Driveway,38.781,20,80,240,0.4,8.287,0.2137'])).toMatchObject({
+    expect(
+      await importContent([header, '2026-08-03 08:27:10,Driveway,38.781,20,80,240,0.4,8.287,0.2137']),
+    ).toMatchObject({
       format: 'evcc',
       records: [{ energyKwh: 38.781, startPct: 20, endPct: 80, cost: 8.29, pricePerKwh: 0.2137, odometerKm: null }],
     });
@@ -33,12 +35,14 @@ describe('evcc', () => {
   test('reads a header in any language by its units', async () => {
     const header =
       'Luotu,Valmis,Latauspiste,Tunniste,Ajoneuvo,Lukema (km),Alku (kWh),Loppu (kWh),Ladattu (kWh),Kesto,Aurinko (%),Hinta,Hinta/kWh,CO₂/kWh';
-    expect(await dryRun(replaceHeader('evcc-en.csv', header))).toEqual(await dryRun(readExampleText('evcc-en.csv')));
+    expect(await importContent(replaceHeader('evcc-en.csv', header))).toEqual(
+      await importContent(readExampleText('evcc-en.csv')),
+    );
   });
 
   test('finds a renamed column', async () => {
     const text = readExampleText('evcc-en.csv').replace('Energy (kWh)', 'Delivered (kWh)');
-    expect((await dryRun(text)).charges.kwh).toBe(162.545);
+    expect((await importContent(text)).charges.kwh).toBe(162.545);
   });
 });
 
@@ -48,7 +52,7 @@ test.each([
   ['tesla-charging-history.csv', /Inc\./, 'cost'],
   ['volvo-driving-journal.csv', /^Battery/, 'energyKwh'],
 ])('%s without %s takes no similar column instead', async (name, pattern, property) => {
-  const { records } = await dryRun(removeColumns(name, pattern));
+  const { records } = await importContent(removeColumns(name, pattern));
   expect(records.filter((record) => record[property] !== null)).toEqual([]);
 });
 
@@ -56,7 +60,7 @@ describe('Tesla', () => {
   const text = readExampleText('tesla-charging-history.csv');
 
   test('does not add the currencies of two countries together', async () => {
-    const result = await dryRun(text.replace(',US,', ',CA,'), { currency: 'USD' });
+    const result = await importContent(text.replace(',US,', ',CA,'), { currency: 'USD' });
     expect(result.charges.cost).toBe(50.1);
     expect(result.questions).toContainEqual({ id: 'currencyRate', from: 'CAD', to: 'USD' });
   });
@@ -76,7 +80,7 @@ describe('Fuelio', () => {
   });
 
   test('keeps only the electric rows of a two-tank car', async () => {
-    const result = await dryRun(text.replace('"kWh"', '"Fuel (litres)"').replace('"602"', '"110"'));
+    const result = await importContent(text.replace('"kWh"', '"Fuel (litres)"').replace('"602"', '"110"'));
     expect(result.charges).toMatchObject({ rows: 3, kwh: 93.52 });
     expect(listReasons(result)).toContain('notElectric');
   });
@@ -85,7 +89,7 @@ describe('Fuelio', () => {
     ['600', 4],
     ['100', 0],
   ])('falls back on tank type %s when the fuel type is -1', async (tankType, rows) => {
-    const result = await dryRun(text.replace(/"60[12]"/g, '"-1"').replace('"600"', `"${tankType}"`));
+    const result = await importContent(text.replace(/"60[12]"/g, '"-1"').replace('"600"', `"${tankType}"`));
     expect(result.charges.rows).toBe(rows);
   });
 
@@ -94,26 +98,26 @@ describe('Fuelio', () => {
       .replace('"Odo (km)"', '"Odo"')
       .replace('"Blue Hatch","","0"', '"Blue Hatch","","1"')
       .replace('"0","31","","412.0"', '"1000","1","","412.0"');
-    const { records } = await dryRun(milesText);
+    const { records } = await importContent(milesText);
     expect(records).toContainEqual(expect.objectContaining({ kind: 'job', odometerKm: 1609.344, cost: 412 }));
   });
 });
 
 describe('Spritmonitor', () => {
   test('skips petrol', async () => {
-    const result = await dryRun(readExampleText('spritmonitor-fuelings-de.csv').replace(';19;', ';7;'));
+    const result = await importContent(readExampleText('spritmonitor-fuelings-de.csv').replace(';19;', ';7;'));
     expect(result).toMatchObject({ charges: { rows: 5 }, skipped: [{ line: 2, reason: 'notElectric' }] });
   });
 
   test('skips the purchase price', async () => {
-    const result = await dryRun(
+    const result = await importContent(
       `${readExampleText('spritmonitor-costs-en.csv')}\n02.01.2026;;Purchase price;31000,00;"EUR";"";0`,
     );
     expect(result).toMatchObject({ expenses: { cost: 695.34 }, skipped: [{ reason: 'purchasePrice' }] });
   });
 
   test('reads quotes that are escaped with a backslash', async () => {
-    const { records } = await dryRun(readExampleText('spritmonitor-fuelings-en.csv'));
+    const { records } = await importContent(readExampleText('spritmonitor-fuelings-en.csv'));
     expect(records.map((record) => record.note)).toContain('Socket "B"; slow');
   });
 });
@@ -122,11 +126,11 @@ describe('Drivvo', () => {
   const text = readExampleText('drivvo-electric.csv');
 
   test('reads quotes that are not escaped', async () => {
-    expect((await dryRun(text)).records.map((record) => record.locationLabel)).toContain('Car park "North"');
+    expect((await importContent(text)).records.map((record) => record.locationLabel)).toContain('Car park "North"');
   });
 
   test('skips petrol', async () => {
-    expect(listReasons(await dryRun(text.replace('Electric', 'Gasoline')))).toEqual(['notElectric']);
+    expect(listReasons(await importContent(text.replace('Electric', 'Gasoline')))).toEqual(['notElectric']);
   });
 
   test('does not take a missing cost from the columns of the second fuel', async () => {
@@ -146,7 +150,7 @@ describe('Drivvo', () => {
   });
 
   test('reads the second fuel of a plug-in hybrid', async () => {
-    const result = await dryRun([
+    const result = await importContent([
       'Odometer (km),Date,Fuel,Total cost,Volume,Second fuel,Total cost,Volume',
       '1000,2026-03-01,Gasoline,45,30,Electric,3,10',
       '1500,2026-03-09,Gasoline,60,40,,0,0',
@@ -166,13 +170,13 @@ describe('Drivvo', () => {
       Electric: 'Eléctrico',
     };
     const translated = text.replace(new RegExp(Object.keys(translations).join('|'), 'g'), (term) => translations[term]);
-    expect(await dryRun(translated)).toEqual(await dryRun(text));
+    expect(await importContent(translated)).toEqual(await importContent(text));
   });
 
   test('skips income', async () => {
     const income =
       '##Income\n"Odometer (km)","Date","Value","Type of income"\n"15000","2026-01-20 10:00:00","50","Ride"';
-    expect(listReasons(await dryRun(text + income))).toEqual(['income']);
+    expect(listReasons(await importContent(text + income))).toEqual(['income']);
   });
 });
 
@@ -186,7 +190,7 @@ test.each(['0', '12000'])('a LubeLogger odometer row from %s to 18,083 is a read
 
 describe('TeslaMate', () => {
   test('is read without the hidden columns', async () => {
-    const result = await dryRun(removeColumns('teslamate-drives.csv', /^[a-z_]+$/));
+    const result = await importContent(removeColumns('teslamate-drives.csv', /^[a-z_]+$/));
     expect(result).toMatchObject({ format: 'teslamate', rides: { rows: 6, km: 108.8 }, questions: [] });
   });
 
@@ -203,7 +207,7 @@ describe('Tessie', () => {
   });
 
   test('does not read idle periods as charges', async () => {
-    const result = await dryRun(removeColumns('tessie-charges.csv', /Added|Supercharger|Cost/));
+    const result = await importContent(removeColumns('tessie-charges.csv', /Added|Supercharger|Cost/));
     expect(listReasons(result)).toEqual(Array(6).fill('idle'));
   });
 });
@@ -220,7 +224,7 @@ describe('MyŠkoda', () => {
   });
 
   test('leaves no change in level to derive energy from after a charging stop', async () => {
-    const { records } = await dryRun(removeColumns('myskoda-trips.csv', /kWh/));
+    const { records } = await importContent(removeColumns('myskoda-trips.csv', /kWh/));
     expect(records.find((record) => record.distanceKm === 310)).toMatchObject({ startPct: null, endPct: 76 });
   });
 });
@@ -232,13 +236,13 @@ test('only the short-term file of a Volkswagen ZIP is read', async () => {
     'Short-term data.csv': text,
     'From charging.csv': text.replaceAll('/02/', '/04/'),
   });
-  const result = await dryRun(archive);
-  expect(result.records).toEqual((await dryRun(text)).records);
+  const result = await importContent(archive);
+  expect(result.records).toEqual((await importContent(text)).records);
   expect(listReasons(result)).toEqual(['tableExcluded', 'tableExcluded']);
 });
 
 test('an openWB timestamp settles the dates of an American browser', async () => {
-  const result = await dryRun([
+  const result = await importContent([
     'Beginn;Zeitstempel Beginn;Kosten;Ladepunkt;Kilometerstand;Geladene Energie',
     '"08/03/2026, 01:43:40 PM";1785757420;-;Einfahrt;26,976;21.45',
   ]);
@@ -249,7 +253,7 @@ test('an openWB timestamp settles the dates of an American browser', async () =>
 });
 
 test('a line break within a go-e header cell is ignored', async () => {
-  const result = await dryRun([
+  const result = await importContent([
     'ID Chip,Start,"Energie PV',
     '[kWh]","Energie',
     '[kWh]"',
@@ -259,7 +263,7 @@ test('a line break within a go-e header cell is ignored', async () => {
 });
 
 test('ChargePoint dates are month first, and may hold no-break spaces', async () => {
-  const result = await dryRun([
+  const result = await importContent([
     'Start,End,Energy (kWh),Cost,Station Type',
     '"3/9/2026, 4:05\u202FPM\u00A0PDT",,10,2.50,',
   ]);
@@ -268,11 +272,13 @@ test('ChargePoint dates are month first, and may hold no-break spaces', async ()
 
 describe('Strava', () => {
   test('includes another type of activity on request', async () => {
-    expect((await dryRun(readExampleText('strava-activities.csv'), { activities: { Ride: true } })).rides.rows).toBe(6);
+    expect(
+      (await importContent(readExampleText('strava-activities.csv'), { activities: { Ride: true } })).rides.rows,
+    ).toBe(6);
   });
 
   test('reads a German export', async () => {
-    const result = await dryRun([
+    const result = await importContent([
       'Aktivitäts-ID,Aktivitätsdatum,Name der Aktivität,Aktivitätsart,Distanz,Distanz',
       '1,"03.02.2026, 18:33:00",Runde,E-Bike-Fahrt,"41,11",41117.3',
       '2,"04.02.2026, 18:33:00",Runde,Radfahrt,"10,00",10000.0',
@@ -281,7 +287,7 @@ describe('Strava', () => {
   });
 
   test('asks for the unit when there is no column in metres', async () => {
-    const result = await dryRun([
+    const result = await importContent([
       'Activity Date,Activity Type,Distance',
       '"Feb 3, 2026, 6:33:00 PM",E-Bike Ride,41.11',
     ]);

@@ -1,6 +1,6 @@
 import { assignColumn } from '@/formats/import/fields';
 
-import { dryRun, listReasons, readFirstRecord } from './support';
+import { importContent, listReasons, readFirstRecord } from './support';
 
 test.each([
   [
@@ -68,7 +68,7 @@ test.each([
 });
 
 test('a table that names the kind of each row gives several kinds', async () => {
-  const { records } = await dryRun([
+  const { records } = await importContent([
     'Date,Type,km,kWh,Cost',
     '2026-03-01,Ride,20,3,',
     '2026-03-02,Charge,,30,9',
@@ -88,11 +88,11 @@ test.each([
 
 test('spending that is written as negative amounts is a cost, and its positive amount a refund', async () => {
   const lines = ['Date,Item,Amount', '2026-03-01,Insurance,-400', '2026-03-02,Parking,-4', '2026-03-03,Insurance,30'];
-  expect((await dryRun(lines)).records.map((record) => record.cost)).toEqual([400, 4, -30]);
+  expect((await importContent(lines)).records.map((record) => record.cost)).toEqual([400, 4, -30]);
 });
 
 test('the costs of a negative tariff stay negative', async () => {
-  const { charges } = await dryRun(['Date,kWh,Rate,Cost', '2026-03-01,10,-0.05,-0.5', '2026-03-02,20,-0.05,-1']);
+  const { charges } = await importContent(['Date,kWh,Rate,Cost', '2026-03-01,10,-0.05,-0.5', '2026-03-02,20,-0.05,-1']);
   expect(charges.cost).toBe(-1.5);
 });
 
@@ -100,7 +100,7 @@ test.each([
   ['GBP', 2.25],
   ['EUR', 0],
 ])('pence are sterling in a logbook in %s', async (currency, expected) => {
-  const { charges } = await dryRun(['Date,kWh,Cost', '2026-03-01,10,75p', '2026-03-02,20,£1.50'], { currency });
+  const { charges } = await importContent(['Date,kWh,Cost', '2026-03-01,10,75p', '2026-03-02,20,£1.50'], { currency });
   expect(charges.cost).toBe(expected);
 });
 
@@ -110,25 +110,25 @@ test.each([
   ['Total', []],
   ['Total Marseille', []],
 ])('a dated row at the location %s is skipped as %j', async (location, expected) => {
-  expect(listReasons(await dryRun(['Date,Location,kWh', `2026-03-31,${location},60`]))).toEqual(expected);
+  expect(listReasons(await importContent(['Date,Location,kWh', `2026-03-31,${location},60`]))).toEqual(expected);
 });
 
 test('a quantity is energy only in the rows whose unit is kWh', async () => {
-  const result = await dryRun(['Date,Quantity,Unit,Cost', '2026-03-01,12,kWh,4', '2026-03-02,40,L,70']);
+  const result = await importContent(['Date,Quantity,Unit,Cost', '2026-03-01,12,kWh,4', '2026-03-02,40,L,70']);
   expect(result).toMatchObject({ charges: { rows: 1, kwh: 12 }, skipped: [{ reason: 'notElectric' }] });
 });
 
 test('a ride of over 2,000 km is skipped', async () => {
-  expect(listReasons(await dryRun(['Date,km', '2026-03-01,2001']))).toEqual(['distanceTooLong']);
+  expect(listReasons(await importContent(['Date,km', '2026-03-01,2001']))).toEqual(['distanceTooLong']);
 });
 
 test('a zero-kWh session and a totals row are skipped', async () => {
   const lines = ['Charger,Start,Energy (kWh)', 'Garage,2026-03-01 08:00,0', 'Garage,2026-03-02 08:00,9', 'Total,,9'];
-  expect(listReasons(await dryRun(lines))).toEqual(['noEnergy', 'total']);
+  expect(listReasons(await importContent(lines))).toEqual(['noEnergy', 'total']);
 });
 
 test.each(['March total,60,', '2026-03-31,60,Monthly total'])('%s is a totals row', async (line) => {
-  expect(listReasons(await dryRun(['Date,kWh,Note', '2026-03-01,60,Total brownout', line]))).toEqual(['total']);
+  expect(listReasons(await importContent(['Date,kWh,Note', '2026-03-01,60,Total brownout', line]))).toEqual(['total']);
 });
 
 test('assigning a column takes it from the field that had it', () => {

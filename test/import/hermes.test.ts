@@ -43,7 +43,7 @@ afterAll(() => {
 
 test('a large workbook is read without the globals that Hermes lacks', async () => {
   const rows = Array.from({ length: 8000 }, () => ['2026-03-01', 2]);
-  const { rides } = await support.dryRun(createWorkbook({ Log: [['Date', 'km'], ...rows] }));
+  const { rides } = await support.importContent(createWorkbook({ Log: [['Date', 'km'], ...rows] }));
   expect(rides).toMatchObject({ rows: 8000, km: 16_000 });
 });
 

@@ -36,12 +36,12 @@ export function createZip(contentsByName) {
   );
 }
 
-export function dryRun(content, { currency = undefined, ...answers } = {}) {
+export function importContent(content, { currency = undefined, ...answers } = {}) {
   return runDryImport({ name: 'log.csv', bytes: encodeContent(content) }, { currency, answers, now: Date.parse(NOW) });
 }
 
 export async function readFirstRecord(content, options = {}) {
-  return (await dryRun(content, options)).records[0];
+  return (await importContent(content, options)).records[0];
 }
 
 export function listReasons({ skipped }) {

@@ -1,7 +1,7 @@
-import { dryRun, listQuestionIds, listReasons, readExample, readFirstRecord } from './support';
+import { importContent, listQuestionIds, listReasons, readExample, readFirstRecord } from './support';
 
 async function readCosts(cells, options = {}) {
-  const { records } = await dryRun(['Date\tCost', ...cells.map((cell) => `2026-03-01\t${cell}`)], options);
+  const { records } = await importContent(['Date\tCost', ...cells.map((cell) => `2026-03-01\t${cell}`)], options);
   return records.map((record) => record.cost);
 }
 
@@ -39,23 +39,25 @@ describe('numbers', () => {
   });
 
   test('an amount that nothing settles raises a question', async () => {
-    expect(listQuestionIds(await dryRun(['Date;Cost', '2026-03-01;1.249']))).toEqual(['decimalMark']);
+    expect(listQuestionIds(await importContent(['Date;Cost', '2026-03-01;1.249']))).toEqual(['decimalMark']);
     expect(await readCosts(['1.249'], { decimalMark: ',' })).toEqual([1249]);
   });
 
   test('an odometer that looks grouped against the other columns raises a question', async () => {
-    expect(listQuestionIds(await dryRun(['Date;Odometer (km);kWh', '2026-03-01;34,215;40,8']))).toEqual([
+    expect(listQuestionIds(await importContent(['Date;Odometer (km);kWh', '2026-03-01;34,215;40,8']))).toEqual([
       'decimalMark',
     ]);
   });
 
   test('an unreadable optional value is unknown, and reported', async () => {
-    const { records } = await dryRun(['Date,kWh,Cost', '2026-03-01,30,🟢', '2026-03-02,30,9']);
+    const { records } = await importContent(['Date,kWh,Cost', '2026-03-01,30,🟢', '2026-03-02,30,9']);
     expect(records[0]).toMatchObject({ cost: null, ignoredFields: ['cost'] });
   });
 
   test('an unreadable required value skips the row', async () => {
-    expect(listReasons(await dryRun(['Date,kWh', '2026-03-01,#REF!', '2026-03-02,30']))).toEqual(['invalidNumber']);
+    expect(listReasons(await importContent(['Date,kWh', '2026-03-01,#REF!', '2026-03-02,30']))).toEqual([
+      'invalidNumber',
+    ]);
   });
 
   test('a zero odometer, level or ride energy is unknown', async () => {
@@ -64,7 +66,7 @@ describe('numbers', () => {
   });
 
   test('a zero cost is free, and a blank cost is unknown', async () => {
-    const { records } = await dryRun(['Date,kWh,Cost', '2026-03-01,30,0', '2026-03-02,30,-']);
+    const { records } = await importContent(['Date,kWh,Cost', '2026-03-01,30,0', '2026-03-02,30,-']);
     expect(records.map((record) => record.cost)).toEqual([0, null]);
   });
 });
@@ -89,7 +91,7 @@ describe('units', () => {
     ['a cell', ['Date,Energy,Cost', '2026-03-01,40 l,70']],
     ['a fuel column', ['Date,Fuel,Energy', '2026-03-01,Diesel,40']],
   ])('fuel that is named in %s is not read as kWh', async (_name, lines) => {
-    expect(await dryRun(lines)).toMatchObject({ records: [], skipped: [{ reason: 'notElectric' }] });
+    expect(await importContent(lines)).toMatchObject({ records: [], skipped: [{ reason: 'notElectric' }] });
   });
 
   test('a price in pence is a hundredth of a pound', async () => {
@@ -101,8 +103,8 @@ describe('units', () => {
 describe('currencies', () => {
   test('a charge in another currency has its cost unknown until there is a rate', async () => {
     const file = readExample('spritmonitor-fuelings-en.csv');
-    expect((await dryRun(file, { currency: 'EUR' })).charges).toMatchObject({ rows: 6, cost: 50.61 });
-    expect((await dryRun(file, { currency: 'EUR', rates: { CHF: 1.05 } })).charges).toMatchObject({
+    expect((await importContent(file, { currency: 'EUR' })).charges).toMatchObject({ rows: 6, cost: 50.61 });
+    expect((await importContent(file, { currency: 'EUR', rates: { CHF: 1.05 } })).charges).toMatchObject({
       rows: 6,
       cost: 80.57,
     });
@@ -114,7 +116,9 @@ describe('currencies', () => {
   });
 
   test('an expense in another currency is skipped until there is a rate', async () => {
-    expect(listReasons(await dryRun(['Date,Cost', '2026-03-01,£12'], { currency: 'EUR' }))).toEqual(['otherCurrency']);
+    expect(listReasons(await importContent(['Date,Cost', '2026-03-01,£12'], { currency: 'EUR' }))).toEqual([
+      'otherCurrency',
+    ]);
   });
 
   test('a dollar sign is the logbook’s own dollar', async () => {
@@ -137,7 +141,7 @@ describe('text', () => {
   });
 
   test('names, VINs, card ids and coordinates are dropped', async () => {
-    const result = await dryRun([
+    const result = await importContent([
       'Date,Driver name,VIN,Charger card ID,Location,kWh',
       '2026-03-01,Ada Lovelace,WVWZZZE1ZMP000123,Card-ABC,"52.5200, 13.4050",30',
       '2026-03-02,Ada Lovelace,WVWZZZE1ZMP000124,Card-ABC,Office,30',

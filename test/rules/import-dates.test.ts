@@ -1,6 +1,6 @@
 import { createMomentAt } from '@/domain/moment';
 
-import { dryRun, listQuestionIds, listReasons, readExample, readFirstRecord } from '../import/support';
+import { importContent, listQuestionIds, listReasons, readExample, readFirstRecord } from '../import/support';
 import { parseMoment } from '../support/logbook';
 
 function createRideLog(...dates) {
@@ -8,7 +8,7 @@ function createRideLog(...dates) {
 }
 
 async function readDates(dates, answers = {}) {
-  return (await dryRun(createRideLog(...dates), answers)).records.map((record) => record.localDate);
+  return (await importContent(createRideLog(...dates), answers)).records.map((record) => record.localDate);
 }
 
 test.each([
@@ -73,11 +73,11 @@ test('one day above 12 settles the order of the whole file', async () => {
 });
 
 test('dates that fit both orders raise a question', async () => {
-  expect(listQuestionIds(await dryRun(createRideLog('1/2/2026', '3/4/2026')))).toEqual(['dateOrder']);
+  expect(listQuestionIds(await importContent(createRideLog('1/2/2026', '3/4/2026')))).toEqual(['dateOrder']);
 });
 
 test('dates that contradict each other raise a question', async () => {
-  expect(listQuestionIds(await dryRun(createRideLog('13/2/2026', '2/13/2026')))).toEqual(['dateOrder']);
+  expect(listQuestionIds(await importContent(createRideLog('13/2/2026', '2/13/2026')))).toEqual(['dateOrder']);
 });
 
 test.each([
@@ -88,7 +88,7 @@ test.each([
 });
 
 test('a date with dots is day first', async () => {
-  expect(await dryRun(createRideLog('01.02.2026'))).toMatchObject({
+  expect(await importContent(createRideLog('01.02.2026'))).toMatchObject({
     questions: [],
     records: [{ localDate: '2026-02-01' }],
   });
@@ -107,7 +107,7 @@ test.each([
   ['Total', 'total'],
   ['2031-01-01', 'futureDate'],
 ])('a row dated %j is skipped as %s', async (text, reason) => {
-  expect(listReasons(await dryRun(createRideLog('2026-03-01', text)))).toEqual([reason]);
+  expect(listReasons(await importContent(createRideLog('2026-03-01', text)))).toEqual([reason]);
 });
 
 test('an end time before the start time is on the next day', async () => {

@@ -59,7 +59,7 @@ function hasFractionalLevels({ rows, mapping: { columns } }: Table): boolean {
 }
 
 /** True for a guessed energy column whose typical value is too high to be in kWh. */
-function holdsWattHours({ rows, source }: Table, index: number): boolean {
+function containsWattHours({ rows, source }: Table, index: number): boolean {
   const numbers = sampleColumn(rows, index).flatMap((cell) => parseNumberCell(cell) ?? []);
   const median = getMedian(numbers.map(({ values }) => Math.min(values['.'], values[','])));
   return !source && median !== null && median > MAX_TYPICAL_KWH;
@@ -100,7 +100,7 @@ export function createMeasureReader(context: TableContext, field: NumberField, i
     if (linearDimension === 'percent') return hasFractionalLevels(table) ? 100 : 1;
     const factor = table.source?.layout.factors?.[field] ?? findHeaderFactor(linearDimension, headerWords);
     if (factor !== undefined) return factor;
-    if (linearDimension === 'energy') return holdsWattHours(table, index) ? 1 / WH_PER_KWH : 1;
+    if (linearDimension === 'energy') return containsWattHours(table, index) ? 1 / WH_PER_KWH : 1;
     if (linearDimension !== 'distance') return NaN;
     const unit = findStatedDistanceUnit(sheetTables) ?? defaults.distanceUnit;
     return unit && KM_PER_UNIT[unit];

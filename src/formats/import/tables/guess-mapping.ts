@@ -41,7 +41,7 @@ function getHeaderWords({ headers }: Grid, indexes: number[] = []): string {
   return indexes.map((index) => headers[index]?.words).join(' ');
 }
 
-function holdsOdometers(grid: Grid, indexes: number[]): boolean {
+function containsOdometers(grid: Grid, indexes: number[]): boolean {
   const values = sampleNumbers(grid, indexes);
   const tooLongCount = values.filter((value) => value > MAX_RIDE_KM).length;
   if (tooLongCount > Math.max(1, values.length / 2)) return true;
@@ -49,7 +49,7 @@ function holdsOdometers(grid: Grid, indexes: number[]): boolean {
   return isRunningTotal && TOTAL_DISTANCE_WORDS.test(getHeaderWords(grid, indexes));
 }
 
-function holdsDistances(grid: Grid, indexes: number[]): boolean {
+function containsDistances(grid: Grid, indexes: number[]): boolean {
   const values = sampleNumbers(grid, indexes);
   const isNamedMileage = getHeaderWords(grid, indexes).startsWith('mileage');
   return isNamedMileage && !isMonotonic(values) && Math.max(...values) <= MAX_RIDE_KM;
@@ -58,8 +58,8 @@ function holdsDistances(grid: Grid, indexes: number[]): boolean {
 /** `km` and `Mileage` can each name a distance or an odometer, and only their values tell which. */
 function resolveDistanceColumn(grid: Grid, columns: ColumnIndexes): ColumnIndexes {
   const { distance, odometer, ...otherColumns } = columns;
-  if (distance && !odometer && holdsOdometers(grid, distance)) return { ...otherColumns, odometer: distance };
-  if (odometer && !distance && holdsDistances(grid, odometer)) return { ...otherColumns, distance: odometer };
+  if (distance && !odometer && containsOdometers(grid, distance)) return { ...otherColumns, odometer: distance };
+  if (odometer && !distance && containsDistances(grid, odometer)) return { ...otherColumns, distance: odometer };
   return columns;
 }
 
