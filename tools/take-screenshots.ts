@@ -28,15 +28,16 @@ async function takeScreenshots(url: string): Promise<void> {
     await getButton('Log charge').waitFor();
     await saveScreenshot('garage');
 
-    await getButton('Log charge').click();
-    await page.getByRole('radio', { name: '100%' }).click();
+    await page.getByRole('group', { name: 'Family car' }).getByRole('button', { name: 'Log charge' }).click();
+    await page.getByRole('radio', { name: '80%' }).click();
     await saveScreenshot('charge');
     await getButton('Close').click();
     await getButton('Discard').click();
 
-    await page.getByRole('button', { name: 'Commuter' }).click();
+    await page.getByRole('button', { name: 'Family car' }).click();
     await getButton('Range').click();
-    await page.getByRole('textbox', { name: 'Trip' }).fill('18');
+    await page.getByRole('textbox', { name: 'Trip' }).fill('90');
+    await page.getByRole('textbox', { name: 'Trip' }).blur();
     await saveScreenshot('range');
 
     await page.emulateMedia({ colorScheme: 'dark' });
