@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from './layout';
 import { Caption, Text } from './text';
 import { MIN_TOUCH_SIZE, SPACE } from './theme';
 import { Touchable } from './touchable';
+
+/** A longer subtitle is shortened before it pushes the detail to a line of its own, so that rows keep one height. */
+const MIN_SUBTITLE_WIDTH = 160;
 
 export interface ListRowProps {
   title: string;
@@ -18,6 +21,7 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, value, detail, note, onPress, children }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Row justify="space-between" wraps style={styles.line}>
@@ -25,7 +29,12 @@ export function ListRow({ title, subtitle, value, detail, note, onPress, childre
         {value ? <Text variant="strong">{value}</Text> : null}
       </Row>
       <Row justify="space-between" wraps style={styles.line}>
-        <Caption>{subtitle}</Caption>
+        <Caption
+          numberOfLines={fontScale > 1 ? undefined : 1}
+          style={{ flexGrow: 1, flexBasis: MIN_SUBTITLE_WIDTH * fontScale }}
+        >
+          {subtitle}
+        </Caption>
         {detail ? <Caption>{detail}</Caption> : null}
       </Row>
       {note ? <Caption numberOfLines={2}>{note}</Caption> : null}
