@@ -2,12 +2,12 @@ import { isBackupReminderDue, type Metadata } from '@/domain/metadata';
 import type { Instant } from '@/domain/moment';
 
 import type { Logbook } from '../logbook';
-import { loadMetadata } from '../rows';
+import { hasRows, loadMetadata } from '../rows';
 
 export function readBackupStatus(logbook: Logbook): Promise<Metadata & { isReminderDue: boolean }> {
   return logbook.runRead(async (reader) => {
     const metadata = await loadMetadata(reader);
-    const hasVehicles = (await reader.listRows('vehicles', { limit: 1 })).length > 0;
+    const hasVehicles = await hasRows(reader, 'vehicles');
     return { ...metadata, isReminderDue: hasVehicles && isBackupReminderDue(metadata, logbook.getNow()) };
   });
 }
